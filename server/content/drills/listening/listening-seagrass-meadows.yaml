@@ -1,0 +1,113 @@
+id: listening-seagrass-meadows
+title: Seagrass meadows
+criterion: listening_paraphrase
+band: 7
+minutes: 7
+summary: Follow a lecture when the summary rewords every point.
+introduction: You will hear part of a marine biology lecture about seagrass.
+script:
+  part: 4
+  speakers: {Lecturer: rms}
+  lines:
+    - speaker: Lecturer
+      text: Seagrass is often mistaken for seaweed, but the two are quite different. Its ancestors grew on land, and it has held on to a feature that gives those origins away. Even when completely under water, it produces flowers.
+    - speaker: Lecturer
+      text: Why should we care about it? For one thing, a meadow acts as a brake. By the time waves have passed over all those leaves, much of their force is spent, and the shore behind loses less sand.
+    - speaker: Lecturer
+      text: For another, many of the fish that end up on our plates spend their first months there. There's food in other places too. What the open sea bed can't offer them is shelter.
+    - speaker: Lecturer
+      text: Unfortunately, meadows are shrinking. When fertiliser washes off farmland, tiny algae multiply and cloud the water, and the plants beneath are starved of light.
+    - speaker: Lecturer
+      text: Let me turn to a restoration project at Carrick Sound. In the first year, the team simply scattered seed from a boat. They had worried about storms, and about whether the seed was healthy, but in the event, most of it ended up as a meal for crabs.
+    - speaker: Lecturer
+      text: So they switched to planting it in small cloth bags. That worked, and the materials cost next to nothing. The catch is that every bag must be filled and tied by hand, so that a modest patch swallows up hundreds of hours.
+    - speaker: Lecturer
+      text: Local boat owners were wary at first, assuming that they'd be shut out of the bay. Once it was clear that they'd only be asked to tie up to floats instead of dropping anchor, they became some of the project's loudest champions.
+    - speaker: Lecturer
+      text: The new meadow is doing well, and it's tempting to conclude that whatever we destroy can be put back. But it may be decades before it does all that an old one does. Given a limited budget, I would spend it on holding on to what we still have.
+items:
+  - id: q1
+    question_type: summary_completion
+    difficulty_band: 6.5
+    heading: Seagrass and why it matters
+    prompt: The ___ of seagrass are evidence that it evolved from land plants.
+    accepted_answers: [flowers]
+    max_word_count: 1
+    error_type: missed_paraphrase
+    evidence: it has held on to a feature that gives those origins away. Even when completely under water, it produces flowers.
+    explanation: “Gives those origins away” means “is evidence of where it came from”. The feature is its flowers; leaves belong to the next point.
+  - id: q2
+    question_type: summary_completion
+    difficulty_band: 6.5
+    prompt: Meadows limit coastal erosion by weakening ___.
+    accepted_answers: [waves]
+    max_word_count: 1
+    error_type: missed_paraphrase
+    evidence: By the time waves have passed over all those leaves, much of their force is spent
+    explanation: “Their force is spent” means the waves become weaker. Sand is what the shore keeps as a result.
+  - id: q3
+    question_type: summary_completion
+    difficulty_band: 7
+    prompt: The young of commercial species depend on meadows for ___.
+    accepted_answers: [shelter]
+    max_word_count: 1
+    error_type: missed_paraphrase
+    evidence: What the open sea bed can't offer them is shelter.
+    explanation: Fish that “end up on our plates” are commercial species. They can find food elsewhere, but not shelter.
+  - id: q4
+    question_type: summary_completion
+    difficulty_band: 7
+    prompt: Agricultural pollution leaves seagrass with too little ___.
+    accepted_answers: [light, sunlight]
+    max_word_count: 1
+    error_type: missed_paraphrase
+    evidence: the plants beneath are starved of light
+    explanation: “Starved of” means “left with too little”. Fertiliser is the pollution, not the thing that is missing.
+  - id: q5
+    question_type: single_choice
+    difficulty_band: 6.5
+    prompt: Why did the first attempt at Carrick Sound fail?
+    options:
+      - The seed was of poor quality.
+      - Wildlife consumed the seed.
+      - Rough weather carried the seed away.
+    answer: B
+    error_type: missed_paraphrase
+    evidence: most of it ended up as a meal for crabs
+    explanation: “A meal for crabs” means that animals ate it. Storms and unhealthy seed were only worries.
+  - id: q6
+    question_type: single_choice
+    difficulty_band: 7
+    prompt: What is the drawback of the second method?
+    options:
+      - It relies on costly supplies.
+      - The plants take longer to grow.
+      - It is labour-intensive.
+    answer: C
+    error_type: missed_paraphrase
+    evidence: every bag must be filled and tied by hand, so that a modest patch swallows up hundreds of hours
+    explanation: Hundreds of hours of work by hand is “labour-intensive”. The hours are people’s working time, not growing time.
+  - id: q7
+    question_type: single_choice
+    difficulty_band: 7
+    prompt: How did boat owners respond to the project?
+    options:
+      - Their suspicion turned into support.
+      - They protested loudly about the new rules.
+      - They agreed to stay out of the bay.
+    answer: A
+    error_type: missed_paraphrase
+    evidence: they became some of the project's loudest champions
+    explanation: “Wary” means suspicious, and “champions” are supporters. “Loudest” describes their support, not a protest.
+  - id: q8
+    question_type: single_choice
+    difficulty_band: 8
+    prompt: What does the lecturer conclude?
+    options:
+      - Restoration deserves a larger share of funding.
+      - Protection should take priority over replanting.
+      - New meadows will never equal long-established ones.
+    answer: B
+    error_type: missed_paraphrase
+    evidence: I would spend it on holding on to what we still have
+    explanation: “Holding on to what we still have” is protection. He says a new meadow may need decades, not that it will never equal an old one.
