@@ -1,0 +1,280 @@
+groups:
+  - id: remeasure-4-reading-1
+    title: The apple detective
+    time_limit_seconds: 600
+    introduction: Read the passage and answer the questions. The people and places named in this passage are invented.
+    passage:
+      - Farmers in the Lidden Valley once grew more than two hundred kinds of apple. Some were for cooking, some were for
+        juice, and some could be stored until spring. After 1960, however, supermarkets wanted fruit that was always the
+        same size and colour. Farmers cut down their old trees and planted just three modern kinds. Within thirty years,
+        most of the valley's traditional apples had been forgotten.
+      - Walter Finch has spent his retirement looking for them. He worked as a postman for thirty-five years, so he already
+        knew which gardens had old trees. He also studies historical maps to see where orchards used to be. In spring, he
+        rides slowly through the valley on the local train, looking out for blossom. Every autumn he sets up a table at
+        the market, where people bring him fruit that they cannot name.
+      - Naming an apple takes time. Finch first compares its shape and colour with paintings in a book from 1884. If he
+        thinks he has found something rare, he sends a leaf to a university laboratory for testing. So far he has rediscovered
+        forty-one kinds. His favourite, the Lidden Gold, was growing behind a petrol station. The tree was going to be cut
+        down the following week to make room for a car wash.
+      - An apple tree grown from a seed will not produce the same fruit as its parent. To save an old kind, Finch must cut
+        a small branch and join it to the roots of a young tree. He always makes three copies and plants them in three different
+        villages. He began doing this after a single storm destroyed the only example of an apple that had taken him six
+        years to find.
+      - Some people ask why it matters, especially as several of the old apples taste terrible. Finch replies that taste
+        is not everything. One kind flowers late and so escapes spring frosts. Another stays healthy in very dry summers.
+        Scientists may need these qualities to develop the fruit of the future. There are still more than a hundred names
+        on his list, and at seventy-nine he has just bought a new pair of walking boots.
+    items:
+      - id: q1
+        question_type: single_choice
+        criterion: reading_main_ideas
+        difficulty_band: 4
+        prompt: What is paragraph B mainly about?
+        options:
+          - Why Finch stopped being a postman
+          - How Finch searches for old apples
+          - What is sold at the local market
+          - How to travel around the valley
+        answer: B
+        error_type: detail_vs_main_idea
+        evidence: He also studies historical maps to see where orchards used to be.
+        explanation: Gardens, maps, the train and the market are all ways of finding apples. His old job is just one detail.
+      - id: q2
+        question_type: single_choice
+        criterion: reading_main_ideas
+        difficulty_band: 5.5
+        prompt: What is the main point of paragraph E?
+        options:
+          - Old apples may prove useful one day.
+          - Old apples taste worse than modern ones.
+          - The valley's summers are becoming drier.
+          - Scientists disagree with Finch's methods.
+        answer: A
+        error_type: detail_vs_main_idea
+        evidence: Scientists may need these qualities to develop the fruit of the future.
+        explanation: The paragraph answers the question of why the work matters. Bad taste is an objection that Finch replies
+          to, not the main point.
+      - id: q3
+        question_type: short_answer
+        criterion: reading_locating_information
+        difficulty_band: 4
+        prompt: What was Finch's job before he retired?
+        accepted_answers:
+          - (a) postman
+        max_word_count: 2
+        error_type: wrong_location
+        evidence: He worked as a postman for thirty-five years
+        explanation: “Worked as” introduces his job. The farmers in the first paragraph are other people.
+      - id: q4
+        question_type: sentence_completion
+        criterion: reading_locating_information
+        difficulty_band: 5.5
+        prompt: To confirm that an apple is unusual, scientists examine a ___ from the tree.
+        accepted_answers:
+          - leaf
+        max_word_count: 1
+        error_type: missed_paraphrase
+        evidence: he sends a leaf to a university laboratory for testing
+        explanation: A leaf goes to the laboratory. A branch is cut for a different purpose, to make a new tree.
+      - id: q5
+        question_type: true_false_not_given
+        criterion: reading_evaluating_statements
+        difficulty_band: 4
+        prompt: Finch has found more than forty kinds of old apple.
+        answer: 'True'
+        error_type: missed_paraphrase
+        evidence: So far he has rediscovered forty-one kinds.
+        explanation: Forty-one is more than forty, and “rediscovered” means found again. The larger numbers describe other
+          things.
+      - id: q6
+        question_type: true_false_not_given
+        criterion: reading_evaluating_statements
+        difficulty_band: 5.5
+        prompt: The Lidden Gold is sweeter than the other apples Finch has found.
+        answer: Not Given
+        error_type: false_vs_not_given
+        evidence: His favourite, the Lidden Gold, was growing behind a petrol station.
+        explanation: It is his favourite, but we are not told why. The passage does not describe its taste.
+      - id: q7
+        question_type: single_choice
+        criterion: reading_inference
+        difficulty_band: 5.5
+        prompt: Why does Finch plant his copies in different villages?
+        options:
+          - To keep their locations a secret
+          - So that more people can taste the fruit
+          - So that one accident cannot kill them all
+          - To find out which soil suits them the best
+        answer: C
+        error_type: unsupported_inference
+        evidence: He began doing this after a single storm destroyed the only example of an apple
+        explanation: He started after one storm killed his only tree, so he is spreading the risk. Soil is never mentioned.
+      - id: q8
+        question_type: single_choice
+        criterion: reading_inference
+        difficulty_band: 4
+        prompt: What do Finch's new boots suggest?
+        options:
+          - He has hurt one of his feet.
+          - He has finished his list.
+          - He is going back to his old job.
+          - He plans to keep searching.
+        answer: D
+        error_type: unsupported_inference
+        evidence: There are still more than a hundred names on his list, and at seventy-nine he has just bought a new pair
+          of walking boots.
+        explanation: He has many apples left to find and is preparing to walk more. His list is far from finished.
+  - id: remeasure-4-reading-2
+    title: The eight-minute rule
+    time_limit_seconds: 600
+    introduction: Read the passage and answer the questions. The people and places named in this passage are invented.
+    passage:
+      - When the province of Keld required its ambulances to reach three quarters of urgent calls within eight minutes,
+        the service was managing barely half. Three years later the target had been met, and the minister responsible had
+        been promoted. It was some time before a statistician, Leila Haddad, thought to plot the individual journeys on
+        a graph. She found a remarkable number that had taken seven minutes and fifty-odd seconds, and almost none that
+        had taken just over eight. Traffic is not usually so obliging.
+      - Adjusted records, however, were the lesser problem. More consequential were the changes that were entirely within
+        the rules. Vehicles were withdrawn from rural districts, where the deadline would be missed in any case, and concentrated
+        in towns. Paramedics were sent out on bicycles, which stopped the clock on arrival but could convey nobody to hospital.
+        And since a call answered in nine minutes counted as no less a failure than one answered in forty, a patient for
+        whom the deadline had passed ceased, statistically speaking, to be worth hurrying for.
+      - Response time had not been a foolish thing to measure. In the years before the target, the stations that arrived
+        soonest really were those whose patients did best, because promptness was a by-product of good maintenance, sensible
+        rotas and alert staff. But once it was rewarded, managers found ways of producing it directly, without the virtues
+        of which it had been a symptom. The figure was informative only for as long as nobody had a particular reason to
+        care about it.
+      - 'Some conclude that professionals should simply be trusted to get on with their work. This is to forget why the
+        target was introduced. The unmeasured service had been no paradise: crews at certain stations routinely finished
+        their meals before responding. Haddad herself estimates that, when every distortion has been allowed for, about
+        half of the reported improvement was genuine. The neighbouring province, which set no targets and whose statistics
+        are consequently above suspicion, recorded no improvement whatever.'
+      - Keld has since replaced its single target with fourteen indicators, on the theory that they cannot all be manipulated
+        at once. Perhaps not, though neither can they all be remembered. Haddad's own proposal is that inspectors should
+        decide only at the end of each year, by drawing lots, which aspects of performance to examine. Managers have protested
+        that they would then have no idea what to concentrate on, and would be reduced to trying to run a generally good
+        service. She has not felt it necessary to reply.
+    option_lists:
+      paragraphs:
+        title: Paragraphs
+        options:
+          - Paragraph A
+          - Paragraph B
+          - Paragraph C
+          - Paragraph D
+          - Paragraph E
+      headings:
+        title: List of headings
+        options:
+          - The link between speed and survival
+          - A measure that was flawed from the start
+          - Why abandoning targets is no answer
+          - How using a sign destroys its meaning
+          - Poor working conditions for crews
+          - The case for trusting professionals
+    items:
+      - id: q1
+        question_type: multiple_choice
+        criterion: reading_locating_information
+        difficulty_band: 6.5
+        prompt: Which TWO permitted methods did the service use to meet the target?
+        options:
+          - Moving resources to urban areas
+          - Classifying fewer emergency calls as urgent ones
+          - Using transport that could not carry patients
+          - Shortening the crews' meal breaks
+          - Taking patients to nearer hospitals
+        answers:
+          - A
+          - C
+        error_type: missed_paraphrase
+        evidence: Vehicles were withdrawn from rural districts, where the deadline would be missed in any case, and concentrated
+          in towns. Paramedics were sent out on bicycles
+        explanation: Vehicles were moved to towns, and bicycles were used. Meals are mentioned only as a problem before
+          the target.
+      - id: q2
+        question_type: matching_information
+        criterion: reading_locating_information
+        difficulty_band: 8
+        prompt: Which paragraph contains a case in which trustworthy figures accompanied a lack of progress?
+        option_list: paragraphs
+        answer: D
+        error_type: missed_paraphrase
+        evidence: The neighbouring province, which set no targets and whose statistics are consequently above suspicion,
+          recorded no improvement whatever.
+        explanation: “Above suspicion” means trustworthy, and that province did not improve. Keld's earlier figures were
+          also informative, but they are not linked to a lack of progress.
+      - id: q3
+        question_type: yes_no_not_given
+        criterion: reading_evaluating_statements
+        difficulty_band: 6.5
+        prompt: The altering of records did more harm than the practices that the rules allowed.
+        answer: 'No'
+        error_type: writer_attitude
+        evidence: Adjusted records, however, were the lesser problem. More consequential were the changes that were entirely
+          within the rules.
+        explanation: The writer calls altered records “the lesser problem”. Cheating sounds worse, but the writer says the
+          opposite.
+      - id: q4
+        question_type: yes_no_not_given
+        criterion: reading_evaluating_statements
+        difficulty_band: 8
+        prompt: Before the target, fast responses reflected wider strengths in a station.
+        answer: 'Yes'
+        error_type: missed_paraphrase
+        evidence: promptness was a by-product of good maintenance, sensible rotas and alert staff
+        explanation: Speed was a “by-product” and a “symptom” of a well-run station. The old service had faults, but that
+          does not contradict this claim.
+      - id: q5
+        question_type: single_choice
+        criterion: reading_inference
+        difficulty_band: 6.5
+        prompt: What is implied by “Traffic is not usually so obliging”?
+        options:
+          - Crews had been driving dangerously fast.
+          - Other drivers rarely give way to ambulances.
+          - The roads had become less crowded.
+          - Some journey times had been falsified.
+        answer: D
+        error_type: unsupported_inference
+        evidence: She found a remarkable number that had taken seven minutes and fifty-odd seconds, and almost none that
+          had taken just over eight.
+        explanation: Real journeys would not gather just under the limit, so the times had been changed. The remark is ironic
+          and is not really about other drivers.
+      - id: q6
+        question_type: single_choice
+        criterion: reading_inference
+        difficulty_band: 8
+        prompt: Why, it is implied, has Haddad not replied to the managers?
+        options:
+          - The fourteen indicators have made her plan unnecessary.
+          - She accepts that her plan would confuse them.
+          - Their objection describes the result she wants.
+          - She believes that inspectors should answer them.
+        answer: C
+        error_type: unsupported_inference
+        evidence: would be reduced to trying to run a generally good service. She has not felt it necessary to reply.
+        explanation: A generally good service is exactly her aim, so the complaint makes her case for her. Her silence shows
+          confidence, not defeat.
+      - id: q7
+        question_type: matching_headings
+        criterion: reading_main_ideas
+        difficulty_band: 8
+        prompt: Choose the heading for paragraph C.
+        option_list: headings
+        answer: D
+        error_type: detail_vs_main_idea
+        evidence: The figure was informative only for as long as nobody had a particular reason to care about it.
+        explanation: Speed signalled quality until it was rewarded, and then it stopped doing so. Its link with patients'
+          results is only the first step of that argument.
+      - id: q8
+        question_type: matching_headings
+        criterion: reading_main_ideas
+        difficulty_band: 6.5
+        prompt: Choose the heading for paragraph D.
+        option_list: headings
+        answer: C
+        error_type: detail_vs_main_idea
+        evidence: This is to forget why the target was introduced.
+        explanation: The paragraph shows that things were worse without a target. Trusting professionals is the view that
+          it rejects.
