@@ -9,11 +9,11 @@ option_lists:
   endings:
     title: Sentence endings
     options:
-      - stay fit and healthy.
       - the risk of accidents.
-      - the roads can be dangerous.
       - it costs less than driving.
+      - the roads can be dangerous.
       - for saving time.
+      - stay fit and healthy.
 items:
   - id: q1
     question_type: single_choice
@@ -21,10 +21,10 @@ items:
     prompt: The tickets were too expensive, ___ very few people bought them.
     options:
       - although
-      - because
       - or
       - so
-    answer: D
+      - because
+    answer: C
     error_type: linking_device
     explanation: Few people buying tickets is the result of the price, so use “so”. “Because” would make it the reason.
   - id: q2
@@ -42,11 +42,11 @@ items:
     difficulty_band: 4.5
     prompt: Air travel is fast. ___, it causes a lot of pollution.
     options:
+      - Therefore
+      - For example
       - In the same way
       - However
-      - For example
-      - Therefore
-    answer: B
+    answer: D
     error_type: linking_device
     explanation: A good point is followed by a bad one, so “however” fits. “Therefore” introduces a result.
   - id: q4
@@ -54,11 +54,11 @@ items:
     difficulty_band: 5
     prompt: The match was cancelled ___ the bad weather.
     options:
+      - although
       - because of
-      - as a result
-      - even though
       - because
-    answer: A
+      - therefore
+    answer: B
     error_type: linking_device
     explanation: “The bad weather” is a noun phrase, so use “because of”. “Because” needs a subject and a verb after it.
   - id: q5
@@ -66,7 +66,7 @@ items:
     difficulty_band: 5
     prompt: Many people cycle to work because …
     option_list: endings
-    answer: D
+    answer: B
     error_type: linking_device
     explanation: “Because” needs a reason for cycling, and saving money is one. Danger on the roads is a reason not to cycle.
   - id: q6
@@ -82,7 +82,7 @@ items:
     difficulty_band: 5
     prompt: Many people cycle to work in order to …
     option_list: endings
-    answer: A
+    answer: E
     error_type: linking_device
     explanation: “In order to” gives a purpose and is followed by a base verb, “stay”. “For saving time” cannot follow it.
   - id: q8
@@ -90,7 +90,7 @@ items:
     difficulty_band: 6
     prompt: Many people cycle to work despite …
     option_list: endings
-    answer: B
+    answer: A
     error_type: linking_device
     explanation: “Despite” shows a contrast and is followed by a noun phrase. “The roads can be dangerous” is a clause and needs “although”.
   - id: q9
@@ -109,13 +109,13 @@ items:
       Which TWO links can fill the gap?
       Libraries lend books for free. ___, they offer a quiet place to study.
     options:
+      - Furthermore
+      - On the contrary
       - Whereas
       - As well as
       - In addition
-      - Furthermore
-      - On the contrary
     answers:
-      - C
-      - D
+      - A
+      - E
     error_type: linking_device
     explanation: The second sentence adds another benefit, so “in addition” and “furthermore” both fit. “As well as” also adds, but it cannot stand alone before a comma.

@@ -9,13 +9,13 @@ option_lists:
   verbs:
     title: Verbs
     options:
-      - corroborate
-      - refute
-      - flaunt
       - exacerbate
-      - flout
       - obviate
+      - corroborate
+      - flout
+      - flaunt
       - mitigate
+      - refute
 items:
   - id: q1
     question_type: single_choice
@@ -23,10 +23,10 @@ items:
     prompt: Which sentence suits an academic essay, being neither casual nor inflated?
     options:
       - The policy has been a bit of a flop on inflation.
+      - The aforesaid policy has woefully omitted to vanquish inflation.
       - The policy has largely failed to curb inflation.
       - The policy has done next to zilch about inflation.
-      - The aforesaid policy has woefully omitted to vanquish inflation.
-    answer: B
+    answer: C
     error_type: register
     explanation: “Largely failed to curb” is formal, exact and calm. “Aforesaid” and “vanquish” are rare words, but they sound unnatural in an essay.
   - id: q2
@@ -34,7 +34,7 @@ items:
     difficulty_band: 7.5
     prompt: Cutting bus routes would only ___ the isolation that villagers already feel.
     option_list: verbs
-    answer: D
+    answer: A
     error_type: word_choice
     explanation: To “exacerbate” a problem is to make it worse. “Mitigate” means the opposite.
   - id: q3
@@ -42,7 +42,7 @@ items:
     difficulty_band: 8.5
     prompt: A bridge would ___ the need for a ferry altogether.
     option_list: verbs
-    answer: F
+    answer: B
     error_type: word_choice
     explanation: To “obviate” a need is to remove it. “Mitigate” means only to reduce harm, so it does not fit “altogether”.
   - id: q4
@@ -50,7 +50,7 @@ items:
     difficulty_band: 8
     prompt: Two later studies ___ these findings, so we can now be confident of them.
     option_list: verbs
-    answer: A
+    answer: C
     error_type: word_choice
     explanation: To “corroborate” findings is to support them with more evidence. To “refute” them would be to prove them wrong.
   - id: q5
@@ -58,7 +58,7 @@ items:
     difficulty_band: 8
     prompt: Some drivers openly ___ the speed limit, knowing that they will not be fined.
     option_list: verbs
-    answer: E
+    answer: D
     error_type: word_choice
     explanation: To “flout” a rule is to break it openly. “Flaunt” looks similar but means to show something off.
   - id: q6
@@ -68,14 +68,14 @@ items:
       Which TWO adjectives show that the writer approves?
       The council has been ___ in its use of public money.
     options:
-      - prudent
-      - miserly
       - parsimonious
-      - profligate
+      - miserly
+      - prudent
       - judicious
+      - profligate
     answers:
-      - A
-      - E
+      - C
+      - D
     error_type: word_choice
     explanation: “Prudent” and “judicious” praise good judgement. “Miserly” and “parsimonious” criticise spending too little, and “profligate” means wasteful.
   - id: q7
@@ -85,11 +85,11 @@ items:
       Choose the word that suggests the stated reason was not the real one.
       The library was closed, ___ for repairs.
     options:
-      - inadvertently
-      - predominantly
       - ostensibly
+      - predominantly
+      - inadvertently
       - manifestly
-    answer: C
+    answer: A
     error_type: word_choice
     explanation: “Ostensibly” means “according to what is claimed” and signals doubt. “Manifestly” would mean that the reason was obviously true.
   - id: q8
@@ -119,10 +119,10 @@ items:
     difficulty_band: 8.5
     prompt: Refusing to fund the service is ___ to closing it.
     options:
-      - tantamount
+      - congruent
       - paramount
       - synonymous
-      - commensurate
-    answer: A
+      - tantamount
+    answer: D
     error_type: collocation
     explanation: “Tantamount to” means “having the same bad effect as”. “Synonymous” is close in meaning but is followed by “with”.

@@ -9,11 +9,11 @@ option_lists:
   trends:
     title: Trends
     options:
-      - rose, then levelled off
       - edged down
       - soared
-      - plummeted
       - fluctuated
+      - rose, then levelled off
+      - plummeted
       - remained constant
 items:
   - id: q1
@@ -21,11 +21,11 @@ items:
     difficulty_band: 5
     prompt: The number of members fell ___, from 500 to 495.
     options:
-      - dramatically
-      - considerably
       - sharply
+      - considerably
       - slightly
-    answer: D
+      - dramatically
+    answer: C
     error_type: word_choice
     explanation: Five out of 500 is a very small change, so it fell “slightly”. The other adverbs describe large changes.
   - id: q2
@@ -35,7 +35,7 @@ items:
       Monthly sales: 40, 65, 35, 70, 38, 66.
       Sales …
     option_list: trends
-    answer: E
+    answer: C
     error_type: word_choice
     explanation: To “fluctuate” is to go up and down repeatedly. The figures never settle, so they do not level off.
   - id: q3
@@ -45,7 +45,7 @@ items:
       Monthly sales: 20, 35, 50, 51, 50, 50.
       Sales …
     option_list: trends
-    answer: A
+    answer: D
     error_type: word_choice
     explanation: The figures rise and then stay at about 50, so they “level off”. “Remained constant” ignores the rise at the start.
   - id: q4
@@ -55,7 +55,7 @@ items:
       Monthly sales: 900, 500, 150, 40.
       Sales …
     option_list: trends
-    answer: D
+    answer: E
     error_type: word_choice
     explanation: To “plummet” is to fall very far and fast. “Edged down” describes a very small fall.
   - id: q5
@@ -65,7 +65,7 @@ items:
       Monthly sales: 50, 200, 700, 1,800.
       Sales …
     option_list: trends
-    answer: C
+    answer: B
     error_type: word_choice
     explanation: To “soar” is to rise very far and fast. The figures never stop rising, so they do not level off.
   - id: q6
@@ -97,11 +97,11 @@ items:
       The figure is 73%.
       ___ of households own a car.
     options:
-      - Slightly over three quarters
       - Roughly two thirds
-      - Just under three quarters
       - A narrow minority
-    answer: C
+      - Over three quarters
+      - Just under three quarters
+    answer: D
     error_type: word_choice
     explanation: Three quarters is 75%, so 73% is just under it. Two thirds is only about 67%.
   - id: q9
@@ -109,10 +109,10 @@ items:
     difficulty_band: 6
     prompt: The ___ of water used by farms doubled.
     options:
-      - number
+      - population
       - amount
       - size
-      - population
+      - number
     answer: B
     error_type: collocation
     explanation: Water is uncountable, so use “amount”. “Number” goes with plural nouns, such as “litres”.
@@ -123,13 +123,13 @@ items:
       Which TWO can fill the gap?
       Rent ___ 40% of total household spending.
     options:
-      - made up
-      - was composed of
       - accounted for
+      - made up
       - took part in
       - consisted of
+      - was composed of
     answers:
       - A
-      - C
+      - B
     error_type: collocation
     explanation: "A part “accounts for” or “makes up” a share of the whole. “Consisted of” works the other way: the whole consists of its parts."

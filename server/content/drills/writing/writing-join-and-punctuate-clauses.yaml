@@ -9,22 +9,22 @@ option_lists:
   endings:
     title: Sentence endings
     options:
-      - that half the class left.
       - the harder the students worked.
-      - as the previous one.
       - enough to stop beginners.
+      - as the previous one.
       - than the students had expected.
+      - that half the class left.
 items:
   - id: q1
     question_type: single_choice
     difficulty_band: 5
     prompt: People ___ live near airports often sleep badly.
     options:
+      - whose
       - which
       - who
-      - whose
       - they
-    answer: B
+    answer: C
     error_type: sentence_structure
     explanation: Use “who” to add information about people. “They” would give the sentence two subjects.
   - id: q2
@@ -43,11 +43,11 @@ items:
     difficulty_band: 6
     prompt: Which sentence is punctuated correctly?
     options:
-      - Rents are high, however wages, are low.
       - Rents are high however; wages, are low.
-      - Rents are high; however, wages are low.
       - Rents are high, however, wages are low.
-    answer: C
+      - Rents are high, however wages, are low.
+      - Rents are high; however, wages are low.
+    answer: D
     error_type: punctuation
     explanation: “However” cannot join two main clauses with commas alone. Put a semicolon or a full stop before it and a comma after it.
   - id: q4
@@ -56,8 +56,8 @@ items:
     prompt: Although solar panels are expensive to install, ___ money in the long term.
     options:
       - they save
-      - saving
       - but they save
+      - saving
       - so they save
     answer: A
     error_type: sentence_structure
@@ -67,14 +67,14 @@ items:
     difficulty_band: 6
     prompt: Which TWO are complete sentences?
     options:
-      - Which is a serious problem.
-      - Because many young people cannot find work.
-      - What children eat matters.
-      - For example, better roads and railways.
       - When fares rise, fewer people travel.
+      - Which is a serious problem.
+      - For example, better roads and railways.
+      - What children eat matters.
+      - Because many young people cannot find work.
     answers:
-      - C
-      - E
+      - A
+      - D
     error_type: sentence_structure
     explanation: “Fewer people travel” and “What children eat matters” are main clauses. A clause starting with “because” or “which” cannot stand alone in an essay.
   - id: q6
@@ -83,10 +83,10 @@ items:
     prompt: Researchers do not fully understand why ___.
     options:
       - dream people
-      - are people dreaming
-      - do people dream
       - people dream
-    answer: D
+      - do people dream
+      - are people dreaming
+    answer: B
     error_type: sentence_structure
     explanation: "A question inside a statement uses normal word order: “why people dream”. “Why do people dream” is a direct question."
   - id: q7
@@ -94,7 +94,7 @@ items:
     difficulty_band: 6
     prompt: The course was so difficult …
     option_list: endings
-    answer: A
+    answer: E
     error_type: sentence_structure
     explanation: “So” with an adjective is completed by a “that” clause. “Than” needs a comparative, such as “more difficult”.
   - id: q8
@@ -102,7 +102,7 @@ items:
     difficulty_band: 6
     prompt: The course was far more difficult …
     option_list: endings
-    answer: E
+    answer: D
     error_type: sentence_structure
     explanation: A comparative with “more” is completed by “than”. “As the previous one” needs “as difficult” before it.
   - id: q9
@@ -110,7 +110,7 @@ items:
     difficulty_band: 6.5
     prompt: The more difficult the course became, …
     option_list: endings
-    answer: B
+    answer: A
     error_type: sentence_structure
     explanation: This pattern needs “the” and a comparative in both halves. “More” makes “than” tempting, but the sentence would have no main clause.
   - id: q10

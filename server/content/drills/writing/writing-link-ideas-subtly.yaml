@@ -9,19 +9,19 @@ option_lists:
   links:
     title: Linking phrases
     options:
-      - To that end
       - Granted
-      - If anything
-      - Likewise
+      - To that end
       - By comparison
       - Failing that
+      - If anything
+      - Likewise
 items:
   - id: q1
     question_type: matching_features
     difficulty_band: 7.5
     prompt: The reform did not reduce paperwork. ___, it added to it slightly.
     option_list: links
-    answer: C
+    answer: E
     error_type: linking_device
     explanation: “If anything” follows a negative and suggests that the opposite is nearer the truth. “Failing that” introduces a second choice.
   - id: q2
@@ -29,7 +29,7 @@ items:
     difficulty_band: 8
     prompt: Ideally, broken appliances should be repaired. ___, they should at least be recycled.
     option_list: links
-    answer: F
+    answer: D
     error_type: linking_device
     explanation: “Failing that” means “if that is not possible” and leads to a second choice. “To that end” would make recycling a way to repair things.
   - id: q3
@@ -37,7 +37,7 @@ items:
     difficulty_band: 7.5
     prompt: The city intends to halve its water use. ___, it is fitting a meter in every home.
     option_list: links
-    answer: A
+    answer: B
     error_type: linking_device
     explanation: “To that end” introduces an action taken to reach the aim just stated. “Failing that” would mean that the aim had been given up.
   - id: q4
@@ -45,7 +45,7 @@ items:
     difficulty_band: 8
     prompt: The trial was a success. ___, it involved only forty patients, but every one of them recovered.
     option_list: links
-    answer: B
+    answer: A
     error_type: linking_device
     explanation: “Granted” admits a weakness before “but” returns to the main point. “Likewise” would add a similar point, not a weakness.
   - id: q5
@@ -54,10 +54,10 @@ items:
     prompt: The town runs a scheme ___ residents earn bus tickets by returning bottles.
     options:
       - whereas
-      - whereby
-      - thereby
       - whereupon
-    answer: B
+      - thereby
+      - whereby
+    answer: D
     error_type: linking_device
     explanation: “Whereby” means “by which” and explains how a scheme works. “Thereby” means “in that way” and cannot join a clause to a noun.
   - id: q6
@@ -79,8 +79,8 @@ items:
       Which next sentence moves from known information to new?
     options:
       - That dependence leaves it exposed to sudden price falls.
-      - Sudden price falls are a serious danger created by that dependence.
       - Storms are among the many threats to this plant.
+      - Sudden price falls are a serious danger created by that dependence.
       - Foreign buyers can cut the price of that crop overnight.
     answer: A
     error_type: paragraph_structure
@@ -92,11 +92,11 @@ items:
       Choose the noun that sums up the first sentence.
       The minister accepted that her critics were right about the cost, while defending the rest of the plan. This ___ did little to silence them.
     options:
-      - capitulation
-      - rebuttal
       - allegation
+      - capitulation
       - concession
-    answer: D
+      - rebuttal
+    answer: C
     error_type: referencing
     explanation: Accepting one of your opponents’ points is a “concession”. A “capitulation” is a complete surrender, but she still defended most of the plan.
   - id: q9
@@ -106,14 +106,14 @@ items:
       Which TWO can fill the gap?
       These objections ___, the proposal deserves a trial.
     options:
-      - aside
       - despite
-      - regardless of
       - notwithstanding
+      - regardless of
       - nevertheless
+      - aside
     answers:
-      - A
-      - D
+      - B
+      - E
     error_type: linking_device
     explanation: “Notwithstanding” and “aside” can both follow the noun phrase that they set to one side. “Despite” and “regardless of” must come before it.
   - id: q10
@@ -121,10 +121,10 @@ items:
     difficulty_band: 8
     prompt: Rankings are useful only ___ they measure what students actually value.
     options:
-      - lest
-      - in case
+      - as though
       - insofar as
-      - so much so that
-    answer: C
+      - in case
+      - lest
+    answer: B
     error_type: linking_device
     explanation: “Insofar as” means “to the extent that” and limits the claim. “In case” describes preparing for something that might happen.

@@ -12,8 +12,8 @@ option_lists:
       - city air improves as they spread.
       - drivers will risk being stranded.
       - they remain expensive to buy.
-      - long trips will become easier.
       - making their batteries pollutes.
+      - long trips will become easier.
 items:
   - id: q1
     question_type: single_choice
@@ -22,11 +22,11 @@ items:
       Choose the topic sentence.
       ___ Dogs need daily walks, which keep their owners active. Animals also offer company to people who live alone.
     options:
+      - Keeping an animal is a serious duty.
       - Dog owners take more exercise than other people.
       - Pets can benefit both body and mind.
-      - Keeping an animal is a serious duty.
       - Loneliness is a growing problem.
-    answer: B
+    answer: C
     error_type: paragraph_structure
     explanation: "A topic sentence must cover both details: exercise and company. The sentence about dog owners covers only the first."
   - id: q2
@@ -39,8 +39,8 @@ items:
       3 There it feeds algae.
       4 When these die and rot, fish run short of oxygen.
     options:
-      - 2, 3, 1, 4
       - 1, 3, 2, 4
+      - 2, 3, 1, 4
       - 2, 1, 4, 3
       - 2, 1, 3, 4
     answer: D
@@ -75,7 +75,7 @@ items:
     difficulty_band: 7
     prompt: Electric cars produce no exhaust fumes. They are not entirely clean, however, since …
     option_list: endings
-    answer: E
+    answer: D
     error_type: linking_device
     explanation: The ending must explain why the cars are not completely clean. Their price is a drawback too, but it has nothing to do with being clean.
   - id: q6
@@ -93,11 +93,11 @@ items:
       One paragraph describes the income from a new airport. The next is about noise.
       Which sentence best opens the second?
     options:
-      - Such noise is another of the financial benefits.
-      - These gains, moreover, spread well beyond the airport itself.
       - These gains, however, cost residents their peace.
+      - Such noise is another financial benefit.
+      - These gains, moreover, reach the whole region.
       - For example, aircraft are extremely loud.
-    answer: C
+    answer: A
     error_type: paragraph_structure
     explanation: “These gains” looks back to the income, and “cost residents their peace” introduces noise. “For example” is wrong because noise is not an example of income.
   - id: q8
@@ -121,14 +121,14 @@ items:
       Which TWO links can fill the gap?
       The treatment is costly and its effects are modest. ___, demand for it continues to grow.
     options:
-      - Accordingly
-      - Likewise
+      - Even so
       - Nonetheless
       - On the contrary
-      - Even so
+      - Accordingly
+      - Likewise
     answers:
-      - C
-      - E
+      - A
+      - B
     error_type: linking_device
     explanation: Growing demand is surprising after two drawbacks, so “even so” and “nonetheless” fit. “On the contrary” is used to reject an idea, but both sentences here are true.
   - id: q10
@@ -138,10 +138,10 @@ items:
       Which sentence fills the gap?
       Widening a road seems an obvious cure for congestion. ___ The extra space tempts more people to drive, and the queues soon return.
     options:
+      - Journeys therefore become permanently faster.
       - Any relief, however, tends to be short-lived.
       - The building work, however, is extremely expensive.
       - A second remedy is to charge drivers.
-      - Journeys therefore become permanently faster.
-    answer: A
+    answer: B
     error_type: paragraph_structure
     explanation: The last sentence explains why the improvement does not last. Cost is also an objection, but the last sentence does not support it.

@@ -9,23 +9,23 @@ option_lists:
   nouns:
     title: Summary nouns
     options:
-      - shortage
-      - aim
-      - belief
-      - discovery
       - increase
+      - discovery
       - ban
+      - shortage
+      - belief
+      - aim
 items:
   - id: q1
     question_type: single_choice
     difficulty_band: 5
     prompt: Many companies now allow ___ employees to choose when they work.
     options:
-      - there
-      - its
       - their
+      - its
       - theirs
-    answer: C
+      - there
+    answer: A
     error_type: referencing
     explanation: The word refers to “many companies”, which is plural, so use “their”. “Its” would refer to one company.
   - id: q2
@@ -33,7 +33,7 @@ items:
     difficulty_band: 5.5
     prompt: The region has 300 fewer nurses than it needs. This ___ has made waiting times longer.
     option_list: nouns
-    answer: A
+    answer: D
     error_type: referencing
     explanation: Having fewer than you need is a “shortage”. Nothing here has gone up except waiting times, so “increase” cannot refer back.
   - id: q3
@@ -41,7 +41,7 @@ items:
     difficulty_band: 6
     prompt: Many people think that expensive food is always healthier. This ___ is mistaken.
     option_list: nouns
-    answer: C
+    answer: E
     error_type: referencing
     explanation: What people think is a “belief”. An “aim” is something that they want to achieve.
   - id: q4
@@ -49,7 +49,7 @@ items:
     difficulty_band: 6
     prompt: Since May, smoking has not been allowed on the town’s beaches. Anyone who ignores this ___ is fined.
     option_list: nouns
-    answer: F
+    answer: C
     error_type: referencing
     explanation: A rule that forbids something is a “ban”. People are not fined for ignoring an “aim”.
   - id: q5
@@ -57,7 +57,7 @@ items:
     difficulty_band: 6
     prompt: The college hopes to stop using paper within five years. Achieving this ___ will not be easy.
     option_list: nouns
-    answer: B
+    answer: F
     error_type: referencing
     explanation: Something that you hope to achieve is an “aim”. It is not a “ban”, because no rule has been made.
   - id: q6
@@ -89,8 +89,8 @@ items:
     options:
       - be so
       - do so
-      - do such
       - make it
+      - do such
     answer: B
     error_type: referencing
     explanation: “Do so” replaces the action “sort their rubbish”. “Do such” is incomplete without a noun.
@@ -101,14 +101,14 @@ items:
       Which TWO can fill the gap?
       New fridges use less electricity than older ___.
     options:
-      - ones
-      - one
-      - models
       - those
+      - models
       - them
+      - one
+      - ones
     answers:
-      - A
-      - C
+      - B
+      - E
     error_type: referencing
     explanation: “Ones” and “models” can both replace the plural “fridges” after an adjective. “Those” cannot follow an adjective.
   - id: q10
@@ -118,7 +118,7 @@ items:
     options:
       - When prices rise, they seldom fall again.
       - The law protects tenants if they lose a job.
-      - Bicycles are popular in the capital because they are cheap to run.
+      - Bicycles are popular because they are cheap to run.
       - Managers told the staff that they would be paid less.
     answer: D
     error_type: referencing

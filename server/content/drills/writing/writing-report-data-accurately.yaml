@@ -34,11 +34,11 @@ option_lists:
   endings:
     title: Changes
     options:
-      - fell by a quarter.
-      - doubled.
-      - halved.
-      - rose by half.
       - tripled.
+      - doubled.
+      - rose by half.
+      - halved.
+      - fell by a quarter.
       - fell by a third.
 items:
   - id: q1
@@ -57,7 +57,7 @@ items:
     difficulty_band: 5.5
     prompt: Between 2010 and 2020, the number of Science students …
     option_list: endings
-    answer: E
+    answer: A
     error_type: inaccurate_data
     explanation: Science went from 150 to 450, which is three times as many. Doubling would give only 300.
   - id: q3
@@ -65,7 +65,7 @@ items:
     difficulty_band: 5.5
     prompt: Between 2010 and 2020, the number of History students …
     option_list: endings
-    answer: C
+    answer: D
     error_type: inaccurate_data
     explanation: History fell from 200 to 100, so it lost half of its students. A fall of a quarter would leave 150.
   - id: q4
@@ -73,7 +73,7 @@ items:
     difficulty_band: 6.5
     prompt: Between 2010 and 2020, the number of Business students …
     option_list: endings
-    answer: A
+    answer: E
     error_type: inaccurate_data
     explanation: Business lost 100 of its 400 students, which is a quarter. Measure a change against the starting figure; “a third” uses the final one.
   - id: q5
@@ -81,7 +81,7 @@ items:
     difficulty_band: 6.5
     prompt: Between 2010 and 2020, the number of Art students …
     option_list: endings
-    answer: D
+    answer: C
     error_type: inaccurate_data
     explanation: Art gained 50 students, which is half of its original 100. Doubling would give 200.
   - id: q6
@@ -89,11 +89,11 @@ items:
     difficulty_band: 6
     prompt: Which sentence is the best overview?
     options:
-      - Science grew most and replaced Business as the top subject.
       - Most subjects gained students, especially Science.
-      - Law had 250 students in 2010 and exactly the same number in 2020.
       - The chart compares five subjects in two years.
-    answer: A
+      - Law had 250 students in 2010 and exactly the same number in 2020.
+      - Science grew most and replaced Business as the top subject.
+    answer: D
     error_type: missing_overview
     explanation: The rise of Science to first place is the main change. “Most subjects gained students” sounds like an overview, but only two of the five did.
   - id: q7
@@ -101,11 +101,11 @@ items:
     difficulty_band: 6
     prompt: Which sentence should NOT be in the report?
     options:
-      - Business ranked second in 2020.
-      - Law was the only subject whose numbers did not change.
+      - Only Law showed no change in numbers.
       - Science grew because it leads to better jobs.
+      - Business ranked second in 2020.
       - Art was the smallest subject in 2010.
-    answer: C
+    answer: B
     error_type: off_topic
     explanation: The chart gives no reasons, so the idea about jobs is a guess. The other sentences can all be checked against the bars.
   - id: q8
@@ -113,14 +113,14 @@ items:
     difficulty_band: 6.5
     prompt: Which TWO statements are accurate?
     options:
-      - Business stayed ahead of Law.
-      - Science was ahead of Law in 2010.
-      - History came last in both years.
-      - Art overtook History.
       - Law was the second largest subject in both years.
+      - History came last in both years.
+      - Science was ahead of Law in 2010.
+      - Art overtook History.
+      - Business stayed ahead of Law.
     answers:
-      - A
       - D
+      - E
     error_type: inaccurate_data
     explanation: Art moved above History, and Business was above Law in both years. Law was second in 2010 but only third in 2020.
   - id: q9
@@ -131,10 +131,10 @@ items:
       What is wrong?
     options:
       - The verb tense
-      - The subject
       - The year
       - The unit
-    answer: D
+      - The subject
+    answer: C
     error_type: inaccurate_data
     explanation: The chart counts students, so the sentence should say “300 students”, not “300%”. The year and the subject match the chart.
   - id: q10
@@ -142,10 +142,10 @@ items:
     difficulty_band: 7
     prompt: Which sentence compares the two falls accurately?
     options:
-      - History lost twice as many students as Business.
       - Business and History lost equal numbers of students.
-      - Business and History shrank by exactly the same percentage.
       - Business lost more students than History did.
-    answer: B
+      - History lost twice as many students as Business.
+      - Business and History shrank by exactly the same percentage.
+    answer: A
     error_type: inaccurate_data
     explanation: "Each subject lost 100 students. The percentages differ: this was 25% of Business but 50% of History."

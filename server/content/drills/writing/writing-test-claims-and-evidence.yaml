@@ -11,9 +11,9 @@ option_lists:
     options:
       - Treats a link as a cause
       - Generalises from one case
+      - Distorts the opposing view
       - Relies on a famous name
       - Uses the claim as its own reason
-      - Distorts the opposing view
       - Ignores middle options
 items:
   - id: q1
@@ -43,7 +43,7 @@ items:
       What is the weakness?
       “Classic novels deserve their place on the syllabus, since works of this kind ought to be taught.”
     option_list: flaws
-    answer: D
+    answer: E
     error_type: underdeveloped_idea
     explanation: “Ought to be taught” means the same as “deserve their place on the syllabus”. “Since” promises a reason, but none is given.
   - id: q4
@@ -53,7 +53,7 @@ items:
       What is the weakness?
       “Those who favour less homework would have us believe that effort plays no part in learning.”
     option_list: flaws
-    answer: E
+    answer: C
     error_type: underdeveloped_idea
     explanation: Wanting less homework is not the same as thinking that effort is useless. The writer attacks a view that the other side does not hold.
   - id: q5
@@ -64,10 +64,10 @@ items:
       What must the writer be assuming?
     options:
       - Wealthier residents will visit just as often.
-      - Price is among the things keeping them away.
       - Price is the only reason why anybody stays away.
       - The museum can afford to lose the income.
-    answer: B
+      - Price is among the things keeping them away.
+    answer: D
     error_type: underdeveloped_idea
     explanation: The plan works only if price is at least one barrier for this group. It need not be the only barrier for everyone, and the museum’s budget is a separate issue.
   - id: q6
@@ -78,9 +78,9 @@ items:
       Which sentence is accurate?
     options:
       - Their number fell, though their share doubled.
-      - Their share grew by a fifth as the town shrank.
+      - Their share grew by a fifth over the period.
       - Their number held steady as their share doubled.
-      - Their number doubled even as the town’s population halved.
+      - Their number doubled as the population halved.
     answer: C
     error_type: inaccurate_data
     explanation: There were 5,000 over-65s in both years. Only their share doubled, because the rest of the population became smaller.
@@ -92,8 +92,10 @@ items:
       The unemployment rate rose from 8% to 10%. In relative terms, it therefore increased by ___ per cent.
     accepted_answers:
       - '25'
+      - 25%
       - twenty-five
-    max_word_count: 1
+      - twenty five
+    max_word_count: 2
     allows_number: true
     error_type: inaccurate_data
     explanation: The rise of 2 is a quarter of the original 8, so it is 25 per cent. Two is the rise in percentage points.
@@ -106,11 +108,11 @@ items:
       South: £400, £550, £700
       Which overview is accurate?
     options:
-      - Southern pay remained double northern pay throughout.
-      - Northern pay grew proportionally more, so the cash gap steadily narrowed.
       - Southern pay grew proportionally more, so the cash gap widened.
       - Northern pay grew proportionally more, yet the cash gap widened.
-    answer: D
+      - Southern pay remained double northern pay throughout.
+      - Northern pay grew proportionally more, so the cash gap steadily narrowed.
+    answer: B
     error_type: missing_overview
     explanation: Northern pay rose by 100% and southern pay by 75%, but the gap grew from £200 to £300. Faster growth from a low start does not always close a gap.
   - id: q9
@@ -120,14 +122,14 @@ items:
       Your position: “Prison is justified only for violent offenders.”
       Which TWO statements would contradict it?
     options:
-      - Armed robbers deserve longer sentences.
-      - Serious tax fraud warrants a jail term.
-      - Persistent shoplifters belong behind bars.
       - Some violent offenders are better dealt with outside prison.
+      - Persistent shoplifters belong behind bars.
+      - Armed robbers deserve longer sentences.
       - Fines for fraud should be far heavier.
+      - Serious tax fraud warrants a jail term.
     answers:
       - B
-      - C
+      - E
     error_type: unclear_position
     explanation: Jailing people for fraud or shoplifting breaks the rule “only for violent offenders”. The rule does not say that every violent offender must go to prison.
   - id: q10
@@ -138,9 +140,9 @@ items:
       Which position accepts the reason but rejects the conclusion?
     options:
       - Software conveys meaning well, but friendship needs a shared tongue.
-      - Software is still unreliable, but few learners ever do better.
-      - Software mangles meaning so often that fluent speakers remain indispensable.
       - Software is so capable that lessons are a needless expense.
+      - Software is still unreliable, but few learners ever do better.
+      - Software often mangles meaning, so fluent speakers remain vital.
     answer: A
     error_type: off_topic
     explanation: “Conveys meaning well” accepts that machines can translate, and friendship gives another purpose for learning. “Mangles meaning” also defends learning, but does so by denying the reason.

@@ -9,12 +9,12 @@ option_lists:
   tasks:
     title: What the essay must cover
     options:
-      - Causes and solutions
       - Causes and effects
       - A personal story
+      - Good and bad points
       - Solutions only
       - Two views and your opinion
-      - Good and bad points
+      - Causes and solutions
 items:
   - id: q1
     question_type: single_choice
@@ -24,9 +24,9 @@ items:
       Which idea belongs in this essay?
     options:
       - A child can call home in an emergency.
-      - Phone factories employ many people.
+      - Office workers get too many calls.
       - Children need to eat more fruit.
-      - Office workers receive too many phone calls.
+      - Phone factories employ many people.
     answer: A
     error_type: off_topic
     explanation: Calling home is a reason for a child to have a phone. The idea about office workers mentions phones but not children.
@@ -37,11 +37,11 @@ items:
       “All students should wear a uniform. Do you agree?”
       Which sentence gives a clear position?
     options:
-      - This essay will look at uniforms.
-      - Some parents are in favour of uniforms.
       - Uniforms are a topic that many people discuss.
+      - This essay will look at uniforms.
       - In my view, uniforms should be optional.
-    answer: D
+      - Some parents are in favour of uniforms.
+    answer: C
     error_type: unclear_position
     explanation: “In my view … optional” shows that the writer disagrees. “Some parents are in favour” gives only other people’s view.
   - id: q3
@@ -51,7 +51,7 @@ items:
       What must you write about?
       “Many rivers are polluted. Why is this, and what can be done?”
     option_list: tasks
-    answer: A
+    answer: F
     error_type: off_topic
     explanation: “Why” asks for causes and “what can be done” asks for solutions. The question does not ask about the effects of pollution.
   - id: q4
@@ -61,7 +61,7 @@ items:
       What must you write about?
       “More people now shop online. What are the benefits and drawbacks of this?”
     option_list: tasks
-    answer: F
+    answer: C
     error_type: off_topic
     explanation: “Benefits” are good points and “drawbacks” are bad ones. You do not need to explain why people shop online.
   - id: q5
@@ -81,7 +81,7 @@ items:
       What must you write about?
       “Families are getting smaller. What has led to this, and how does it change society?”
     option_list: tasks
-    answer: B
+    answer: A
     error_type: off_topic
     explanation: “What has led to this” asks for causes, and “how does it change society” asks for effects. No solution is requested.
   - id: q7
@@ -91,14 +91,14 @@ items:
       “What are the advantages of living in a village?”
       Which TWO ideas answer the question?
     options:
-      - Cities have better hospitals.
       - There are few buses in the evening.
+      - Neighbours help each other.
       - Jobs are hard to find.
       - The air is cleaner.
-      - Neighbours help each other.
+      - Cities have better hospitals.
     answers:
+      - B
       - D
-      - E
     error_type: off_topic
     explanation: Clean air and helpful neighbours are good points of village life. Few buses and few jobs are disadvantages, which this question does not ask for.
   - id: q8
@@ -109,10 +109,10 @@ items:
       Which example supports this idea?
     options:
       - Basketball needs very little equipment.
-      - Footballers learn to pass instead of playing alone.
       - Running makes children’s legs stronger.
-      - Football is watched by millions of children around the world.
-    answer: B
+      - Football is watched by millions of children.
+      - Footballers learn to pass instead of playing alone.
+    answer: D
     error_type: underdeveloped_idea
     explanation: Passing the ball shows children working together. The popularity of football says nothing about what it teaches.
   - id: q9
@@ -123,10 +123,10 @@ items:
       A plan has two paragraphs: few jobs; boring evenings. What is missing?
     options:
       - The history of small towns
-      - The problems of older people
       - Ways to keep young people there
+      - The problems of older people
       - Reasons why young people move away
-    answer: C
+    answer: B
     error_type: off_topic
     explanation: Both paragraphs give reasons for leaving, so the second question has no answer yet. More reasons would not fix this.
   - id: q10
@@ -137,9 +137,9 @@ items:
       Which conclusion keeps the same position?
     options:
       - Fares should be a little lower.
-      - Only students and older people should travel free.
-      - Ending all fares would be worth the cost.
       - It is hard to say who should pay.
+      - Ending all fares would be worth the cost.
+      - Only students should travel free.
     answer: C
     error_type: unclear_position
     explanation: “Ending all fares” means the same as “free for everyone”. Free travel for only some groups is a different position.

@@ -9,18 +9,18 @@ option_lists:
   endings:
     title: Sentence endings
     options:
-      - that it filled with traffic.
-      - when did it fill with traffic.
-      - did it fill with traffic.
       - than it filled with traffic.
+      - did it fill with traffic.
       - having filled with traffic.
+      - when did it fill with traffic.
+      - that it filled with traffic.
 items:
   - id: q1
     question_type: sentence_endings
     difficulty_band: 7.5
     prompt: No sooner had the motorway opened …
     option_list: endings
-    answer: D
+    answer: A
     error_type: sentence_structure
     explanation: “No sooner” is a comparative and is completed by “than”. “When” goes with “hardly” or “scarcely”.
   - id: q2
@@ -28,7 +28,7 @@ items:
     difficulty_band: 8
     prompt: Only after the motorway had opened …
     option_list: endings
-    answer: C
+    answer: B
     error_type: sentence_structure
     explanation: After an opening “Only after …” clause, the main clause takes question order. “That it filled” would need “It was” at the start.
   - id: q3
@@ -36,7 +36,7 @@ items:
     difficulty_band: 8
     prompt: So convenient was the motorway …
     option_list: endings
-    answer: A
+    answer: E
     error_type: sentence_structure
     explanation: “So” with an adjective leads to a result with “that”. The inversion has already happened in “was the motorway”, so “did it fill” is wrong.
   - id: q4
@@ -44,8 +44,8 @@ items:
     difficulty_band: 8
     prompt: Having analysed the results, ___
     options:
-      - it was clear that the claim was false.
       - the team’s claim was withdrawn.
+      - it was clear that the claim was false.
       - the team withdrew its claim.
       - the claim was withdrawn by the team.
     answer: C
@@ -79,14 +79,14 @@ items:
     difficulty_band: 8.5
     prompt: Which TWO sentences are correct?
     options:
+      - No matter it costs, we must act.
       - Not only it is slow, but also costly.
+      - Rarely governments admit that they have made mistakes.
       - Much as I admire the plan, it is unaffordable.
       - Try as they might, few succeed.
-      - No matter it costs, we must act.
-      - Rarely governments admit that they have made mistakes.
     answers:
-      - B
-      - C
+      - D
+      - E
     error_type: sentence_structure
     explanation: “Much as …” and “Try as they might” are correct ways to say “although”. “Rarely” and “not only” need question order, and “no matter” needs “what”.
   - id: q8
@@ -107,11 +107,11 @@ items:
       The town built a second reservoir, which has proved unnecessary.
       It ___ the money.
     options:
+      - must not have spent
       - need not have spent
       - would not need spend
-      - cannot have been spending
-      - must not have spent
-    answer: A
+      - cannot have spent
+    answer: B
     error_type: tense
     explanation: “Need not have spent” means that the money was spent but this was unnecessary. “Must not have spent” would be a guess that it was not spent.
   - id: q10
@@ -119,10 +119,10 @@ items:
     difficulty_band: 8
     prompt: Which sentence says that ALL the town’s bridges are old and that all need repair?
     options:
-      - Those of the town’s bridges that are old need repair.
       - The town’s bridges, which are old, need repair.
       - The town’s bridges, where old, need repair.
       - The town’s bridges which are old need repair.
-    answer: B
+      - Those of the town’s bridges that are old need repair.
+    answer: A
     error_type: punctuation
     explanation: Between commas, “which are old” adds a fact about all the bridges. Without commas, it picks out only the old ones.

@@ -110,7 +110,7 @@ items:
     prompt: The temple is thought ___ more than two thousand years ago.
     options:
       - to have built
-      - that it has been built
+      - having been built
       - to be building
       - to have been built
     answer: D

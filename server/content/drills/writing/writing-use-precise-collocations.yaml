@@ -9,19 +9,19 @@ option_lists:
   verbs:
     title: Verbs
     options:
-      - pose
-      - raise
-      - meet
-      - bear
-      - draw
       - strike
+      - draw
+      - pose
+      - bear
+      - meet
+      - raise
 items:
   - id: q1
     question_type: matching_features
     difficulty_band: 6.5
     prompt: Rising sea levels ___ a serious threat to coastal towns.
     option_list: verbs
-    answer: A
+    answer: C
     error_type: collocation
     explanation: Something dangerous “poses” a threat. “Raise” goes with “concerns” or “questions”.
   - id: q2
@@ -29,7 +29,7 @@ items:
     difficulty_band: 6.5
     prompt: Builders cannot ___ the demand for new homes, so waiting lists keep growing.
     option_list: verbs
-    answer: C
+    answer: E
     error_type: collocation
     explanation: To “meet” demand is to supply enough. To “raise” demand would make the waiting lists even longer.
   - id: q3
@@ -37,7 +37,7 @@ items:
     difficulty_band: 7
     prompt: Working parents often struggle to ___ a balance between job and family.
     option_list: verbs
-    answer: F
+    answer: A
     error_type: collocation
     explanation: The fixed phrase is “strike a balance”. “Draw” goes with “a line” or “a distinction”.
   - id: q4
@@ -45,7 +45,7 @@ items:
     difficulty_band: 7
     prompt: It would be unwise to ___ firm conclusions from such a small survey.
     option_list: verbs
-    answer: E
+    answer: B
     error_type: collocation
     explanation: We “draw” conclusions from evidence. “Pose” and “raise” go with “questions”.
   - id: q5
@@ -53,11 +53,11 @@ items:
     difficulty_band: 6
     prompt: Young people who ___ minor crimes should be given a second chance.
     options:
-      - perform
-      - practise
       - commit
       - make
-    answer: C
+      - practise
+      - perform
+    answer: A
     error_type: collocation
     explanation: People “commit” crimes. “Make” goes with “mistakes”, and “perform” with “tasks”.
   - id: q6
@@ -65,11 +65,11 @@ items:
     difficulty_band: 7
     prompt: It is ___ unlikely that one policy will solve the problem.
     options:
-      - strongly
-      - highly
-      - deeply
       - heavily
-    answer: B
+      - strongly
+      - deeply
+      - highly
+    answer: D
     error_type: collocation
     explanation: “Highly” goes with “likely” and “unlikely”. “Strongly” goes with verbs such as “believe” and “oppose”.
   - id: q7
@@ -91,14 +91,14 @@ items:
       Which TWO adjectives can fill the gap?
       Rural schools face ___ shortages of teachers.
     options:
-      - intensive
-      - acute
-      - severe
-      - strong
       - high
+      - strong
+      - acute
+      - intensive
+      - severe
     answers:
-      - B
       - C
+      - E
     error_type: collocation
     explanation: A very bad shortage is “acute” or “severe”. “Intensive” describes an activity with a lot of effort, such as a course.
   - id: q9
@@ -106,11 +106,11 @@ items:
     difficulty_band: 7.5
     prompt: Years of night work can take a heavy ___ on a person’s health.
     options:
-      - toll
       - price
+      - toll
       - damage
       - burden
-    answer: A
+    answer: B
     error_type: collocation
     explanation: To “take a toll on” something is to harm it over time. We “pay” a price and “place” a burden.
   - id: q10
@@ -118,10 +118,10 @@ items:
     difficulty_band: 8
     prompt: Many firms pay lip ___ to equality while doing nothing to achieve it.
     options:
-      - tribute
       - attention
-      - respect
+      - tribute
       - service
-    answer: D
+      - respect
+    answer: C
     error_type: collocation
     explanation: To “pay lip service to” an idea is to support it in words only. We can “pay tribute” or “pay attention”, but never with “lip”.

@@ -34,7 +34,7 @@ items:
     difficulty_band: 4.5
     prompt: There is a big ___ between city life and village life.
     options:
-      - differently
+      - differing
       - differ
       - difference
       - different

@@ -27,13 +27,13 @@ groups:
           Choose the linking word.
           Many people move to cities ___ there are more jobs there.
         options:
-          - although
-          - so that
+          - unless
+          - or
           - because
           - but
         answer: C
         error_type: linking_device
-        explanation: More jobs are the reason for moving, so “because” fits. “But” and “although” show a contrast, and there is none here.
+        explanation: More jobs are the reason for moving, so “because” fits. “But” shows a contrast, and there is none here.
       - id: q3
         criterion: writing_lexical_resource
         question_type: single_choice
@@ -71,8 +71,8 @@ groups:
         options:
           - Firms may need to buy laptops for staff at home.
           - With fewer desks in use, firms can rent smaller offices.
-          - Reducing costs is a priority for almost every company.
-          - Staff no longer have to spend their own money on train fares.
+          - Reducing costs is a priority for most companies.
+          - Staff spend less of their pay on train fares.
         answer: B
         error_type: underdeveloped_idea
         explanation: Smaller offices show how the company saves money. Train fares are a saving for the staff, not for the company.
@@ -85,18 +85,18 @@ groups:
           The council may ban cars from the old town next year. ___ has worried some shop owners.
         options:
           - Another plan
-          - This achievement
-          - These measures
+          - This success
+          - These steps
           - This proposal
         answer: D
         error_type: referencing
-        explanation: The ban is only an idea so far, so it is “this proposal”. “These measures” is plural, but there is one measure and the verb is “has”.
+        explanation: The ban is only an idea so far, so it is “this proposal”. “These steps” is plural, but there is one step and the verb is “has”.
       - id: q7
         criterion: writing_lexical_resource
         question_type: sentence_completion
         difficulty_band: 6
         prompt: |-
-          Type the correct form of “maintain”.
+          Type the correct form of “maintain”, without -ing.
           The ___ of old bridges costs the city millions each year.
         accepted_answers:
           - maintenance

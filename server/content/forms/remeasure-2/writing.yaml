@@ -70,9 +70,9 @@ groups:
           Which overview is accurate?
         options:
           - Rents climbed throughout, but ever more slowly.
-          - Rents ended at a quarter of their initial level.
-          - Rents peaked early on, then declined at a steady rate.
-          - Rents rose at first, before the gain was reversed.
+          - Rents fell to a quarter of their first level.
+          - Rents peaked early, then declined steadily.
+          - Rents rose at first, then lost that gain.
         answer: A
         error_type: inaccurate_data
         explanation: Each figure is an increase, so rents rose every year. It was the speed of the rise that declined, not the rents.

@@ -86,7 +86,7 @@ groups:
         options:
           - Such work, though, is too seasonal to offer security.
           - Such work, though, seldom requires qualifications.
-          - Such work, moreover, is plentiful during the summer months.
+          - Such work, moreover, is plentiful in the summer.
           - Such praise, therefore, is largely deserved.
         answer: A
         error_type: paragraph_structure
