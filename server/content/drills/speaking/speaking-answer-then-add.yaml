@@ -22,7 +22,7 @@ items:
       Examiner: Who do you live with?
       Which reply answers the question?
     options:
-      - My parents and my little brother.
+      - With my parents and my little brother.
       - Yes, I really enjoy living there.
       - In a small flat near the station.
       - For about five years now.
@@ -52,7 +52,7 @@ items:
       Which next sentence adds new information?
     options:
       - I like reading because I like to read.
-      - I read crime novels on the train.
+      - I usually read crime novels on the train.
       - So my answer to that question is yes.
       - Reading is something that I enjoy.
     answer: B

@@ -12,8 +12,8 @@ groups:
           Examiner: How do you get to college?
           Which reply answers the question and adds a reason?
         options:
-          - I like it, because the teachers are kind.
-          - At eight, because my first class starts early.
+          - I like it, because it's friendly.
+          - At eight, because I start early.
           - By bus. Yes, I go there by bus.
           - By bus, because it's too far to walk.
         answer: D

@@ -14,7 +14,7 @@ groups:
         options:
           - The new one in the shopping centre.
           - For about two hours, I think.
-          - Comedies, because they help me relax.
+          - Comedies, because they're fun.
           - About once a month, with my cousin.
         answer: D
         error_type: off_topic
@@ -119,11 +119,11 @@ groups:
         options:
           - good-naturedly
           - allegedly
-          - determinedly
+          - old-fashioned
           - embarrassed
         answer: B
         error_type: word_ending
-        explanation: “Allegedly” has four syllables, a-LEJ-id-ly, although “alleged” usually has two. In “determinedly”, the “-ed” stays a plain “d” sound.
+        explanation: “Allegedly” has four syllables, a-LEJ-id-ly, although “alleged” usually has two. In “good-naturedly”, the “-ed” stays a plain “d” sound.
   - id: remeasure-2-speaking-2
     title: Something you have kept
     time_limit_seconds: 420
