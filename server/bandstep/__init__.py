@@ -1,0 +1,1 @@
+"""Bandstep's server."""

@@ -1,0 +1,1 @@
+"""The interface to the school's model server."""

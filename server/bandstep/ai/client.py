@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class AiClient(Protocol):
+    """The two AI steps."""

@@ -1,0 +1,1 @@
+"""Built-in observations on essays and recordings. They never give a band."""

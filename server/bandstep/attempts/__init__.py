@@ -1,0 +1,1 @@
+"""Attempts, their recordings and their ratings."""

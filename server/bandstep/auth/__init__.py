@@ -1,0 +1,1 @@
+"""Sign-in, sessions, route guards and socket authentication."""

@@ -1,0 +1,1 @@
+"""One-to-one chat between a student and a mentor."""

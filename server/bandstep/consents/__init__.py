@@ -1,0 +1,1 @@
+"""Consent to automatic analysis, and its history."""

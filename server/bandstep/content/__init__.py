@@ -1,0 +1,1 @@
+"""The question bank: its format, checks, versions and public schemas."""

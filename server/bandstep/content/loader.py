@@ -1,0 +1,2 @@
+def load_content() -> None:
+    """Store the question bank in the database. The caller commits."""

@@ -1,0 +1,1 @@
+"""The diagnose, practise and remeasure cycle."""

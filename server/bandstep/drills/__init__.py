@@ -1,0 +1,1 @@
+"""Drills, their results and scheduled items."""

@@ -1,0 +1,3 @@
+from bandstep.api import ApiBlueprint
+
+blueprint = ApiBlueprint("drills", __name__)

@@ -1,0 +1,1 @@
+"""Background analysis and AI rating of productive attempts."""

@@ -1,0 +1,3 @@
+from typing import Any
+
+PERIODIC_TASKS: dict[Any, float] = {}

@@ -1,0 +1,3 @@
+from bandstep.api import ApiBlueprint
+
+blueprint = ApiBlueprint("feedback", __name__)

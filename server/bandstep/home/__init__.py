@@ -1,0 +1,1 @@
+"""The student's Home and its next action."""

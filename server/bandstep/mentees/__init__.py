@@ -1,0 +1,1 @@
+"""A mentor's view of their students."""

@@ -1,0 +1,1 @@
+"""Each cycle's groups of drills on weak criteria."""

@@ -1,0 +1,1 @@
+"""Notices and digests sent by mail."""

@@ -1,0 +1,1 @@
+"""Translated reports and progress over time."""

@@ -1,0 +1,1 @@
+"""Mentors' reviews of productive attempts."""

@@ -1,0 +1,1 @@
+"""Schools, their users and classes, and who may see whom."""

@@ -1,0 +1,1 @@
+"""Marking, bands and cycle rules as pure functions: no Flask, no SQLAlchemy."""

@@ -1,0 +1,1 @@
+"""The processes that Playwright starts for the end-to-end tests."""

@@ -1,0 +1,7 @@
+"""The development entry point, for gunicorn, Celery and the flask command."""
+
+from dev.app import create_dev_app
+from dev.environment import read_dev_environment
+
+app = create_dev_app(read_dev_environment(), ai_client=None)
+celery_app = app.extensions["celery"]

@@ -1,0 +1,7 @@
+"""gunicorn settings. Leave preload_app off: psycopg must be imported after gevent's patching."""
+
+worker_class = "gevent"
+worker_connections = 5000
+# Open chat sockets never finish by themselves, so a restart waits this long and no longer.
+graceful_timeout = 5
+keepalive = 75
