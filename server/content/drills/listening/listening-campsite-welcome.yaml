@@ -24,11 +24,11 @@ script:
     - speaker: Owner
       text: And for children, there's a games room. It's the building I mentioned a moment ago, at the far end of the second path.
     - speaker: Owner
-      text: Right, let's move on to the rules. The first is about noise. Many of our guests have young families, so we don't allow any music after ten at night.
+      text: Right, let's move on to the rules. The first is about noise. Quiet music is fine at any time, but we don't allow driving after ten at night.
     - speaker: Owner
-      text: The second rule is there because of the wild animals. They'll tear a tent open if they smell something good, so please keep all food in your car.
+      text: The second rule is there because of the foxes. They love to carry things away and chew them, so please keep your shoes inside your tent.
     - speaker: Owner
-      text: And the last rule is the most important of all. You're welcome to go fishing in the river, but swimming is not allowed, because the water moves much faster than you'd think. Enjoy your stay.
+      text: And the last rule is the most important of all. You're welcome to go swimming in the river, but fishing is not allowed, because the hooks can hurt our water birds. Enjoy your stay.
 figure:
   kind: drawing
   title: Pine Valley Campsite
@@ -114,26 +114,26 @@ items:
     difficulty_band: 5
     heading: Campsite rules
     prompt: 'Rule 1: No ___ late at night'
-    accepted_answers: [music, noise]
+    accepted_answers: [driving]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: The first is about noise. Many of our guests have young families, so we don't allow any music after ten at night.
-    explanation: “Let’s move on to the rules” and “the first” prepare you for this answer. Music is not allowed after ten.
+    evidence: we don't allow driving after ten at night
+    explanation: “Let’s move on to the rules” and “the first” prepare you for this answer. Quiet music is allowed, but driving is not.
   - id: q7
     question_type: note_completion
     difficulty_band: 5.5
-    prompt: 'Rule 2: Do not leave ___ in your tent'
-    accepted_answers: [food]
+    prompt: 'Rule 2: Do not leave ___ outside'
+    accepted_answers: [shoes]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: please keep all food in your car
-    explanation: “The second rule” signals this point. He gives the reason, wild animals, before the rule about food.
+    evidence: please keep your shoes inside your tent
+    explanation: “The second rule” signals this point. He gives the reason, the foxes, before the rule about shoes.
   - id: q8
     question_type: note_completion
     difficulty_band: 6
     prompt: 'Most important rule: No ___'
-    accepted_answers: [swimming]
+    accepted_answers: [fishing]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: the last rule is the most important of all. You're welcome to go fishing in the river, but swimming is not allowed
-    explanation: “The most important of all” signals the rule against swimming. Fishing is allowed.
+    evidence: the last rule is the most important of all. You're welcome to go swimming in the river, but fishing is not allowed
+    explanation: “The most important of all” signals the rule against fishing. Swimming is allowed.

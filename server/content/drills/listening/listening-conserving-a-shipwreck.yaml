@@ -10,7 +10,7 @@ script:
   speakers: {Lecturer: rms}
   lines:
     - speaker: Lecturer
-      text: The Wendmouth ship came to light during work on a new flood barrier. It had lain in the river bed for six centuries, and it owed its survival less to the cold, or to the quality of its oak, than to mud so dense that oxygen was all but excluded.
+      text: The Wendmouth ship came to light during work on a new flood barrier. It had lain in the river bed for six centuries, and it owed its survival less to the depth of the mud than to its sheer density, which all but excluded oxygen.
     - speaker: Lecturer
       text: Appearances, however, were deceptive. The worms that destroy most wrecks had never reached it, but bacteria had been quietly consuming the cell walls, leaving timbers that looked sound, yet were held in shape by little more than water.
     - speaker: Lecturer
@@ -19,7 +19,7 @@ script:
     - speaker: Lecturer
       text: Left to dry, such wood is ruined within days. Cracking can be disguised, and colour restored. What no conservator can reverse is shrinkage. So the water is gradually replaced with a synthetic wax, in a series of baths. The temperature is held constant throughout, while the concentration is raised month by month.
     - speaker: Lecturer
-      text: Even then, the danger isn't over. Iron from the original nails reacts with other substances in the wood to form acid, a process that speeds up whenever the air is damp. Visitors assume that the gallery's dim lighting is our chief precaution, but far more of the budget goes on regulating humidity.
+      text: Even then, the danger isn't over. Iron from the original nails reacts with other substances in the wood to form acid, a process that speeds up whenever the air is damp. Visitors assume that the gallery's special lighting is our chief precaution, but far more of the budget goes on ventilation.
     - speaker: Lecturer
       text: What, then, has the ship told us? The pottery on board could have been bought in any large port, and the coins came from half a dozen kingdoms. It was fragments of almonds, trapped beneath the floor, that pointed to a final voyage from the south.
     - speaker: Lecturer
@@ -29,12 +29,12 @@ items:
     question_type: note_completion
     difficulty_band: 7
     heading: The Wendmouth ship
-    prompt: Preserved mainly by a lack of ___
-    accepted_answers: [oxygen]
+    prompt: Preserved mainly because of the mud’s ___
+    accepted_answers: [density]
     max_word_count: 1
     error_type: spelling
-    evidence: mud so dense that oxygen was all but excluded
-    explanation: “All but excluded” means there was almost none. The cold and the oak mattered less; “oxygen” has a Y after the X.
+    evidence: less to the depth of the mud than to its sheer density
+    explanation: “Less to the depth than to its density” means that density mattered more. It is spelled with an S, like “dense”.
   - id: q2
     question_type: note_completion
     difficulty_band: 7.5
@@ -75,12 +75,12 @@ items:
   - id: q6
     question_type: note_completion
     difficulty_band: 8
-    prompt: 'The museum’s more expensive protective measure: control of ___'
-    accepted_answers: [humidity]
+    prompt: 'The gallery’s most expensive protective measure: ___'
+    accepted_answers: [ventilation]
     max_word_count: 1
     error_type: spelling
-    evidence: far more of the budget goes on regulating humidity
-    explanation: “Regulating” means controlling, and humidity takes more of the budget. Lighting is only what visitors assume.
+    evidence: far more of the budget goes on ventilation
+    explanation: Ventilation, with one L, takes more of the budget. Lighting is only what visitors assume.
   - id: q7
     question_type: note_completion
     difficulty_band: 8.5

@@ -44,9 +44,9 @@ script:
       text: The map, and a report. Last year's limit was three thousand words, which encouraged padding, so we've brought it down to 1,800.
       spoken: The map, and a report. Last year's limit was three thousand words, which encouraged padding, so we've brought it down to one thousand eight hundred.
     - speaker: Tom
-      text: That's tight, if we have to list all our measurements.
+      text: That's tight. Does everything count towards it?
     - speaker: Tutor
-      text: Put those in an appendix, and they won't count. Keep the discussion section for what you think they mean.
+      text: Captions do, and so does any appendix. I'd like a glossary of the technical terms, and you can leave that out of the total, but nothing else.
 items:
   - id: q1
     question_type: note_completion
@@ -117,9 +117,9 @@ items:
   - id: q8
     question_type: sentence_completion
     difficulty_band: 7.5
-    prompt: Measurements belong in the report’s ___.
-    accepted_answers: [appendix]
+    prompt: The word limit does not apply to the report’s ___.
+    accepted_answers: [glossary]
     max_word_count: 1
     error_type: spelling
-    evidence: Put those in an appendix
-    explanation: “Those” means the measurements, and “appendix” has a double P. The discussion is for what they mean.
+    evidence: I'd like a glossary of the technical terms, and you can leave that out of the total
+    explanation: Only the glossary, spelled with a double S and “-ary”, is left out of the total. An appendix does count.

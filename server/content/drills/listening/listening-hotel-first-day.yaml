@@ -2,7 +2,7 @@ id: listening-hotel-first-day
 title: First day at a hotel job
 criterion: listening_paraphrase
 band: 5.5
-minutes: 7
+minutes: 6
 summary: Link everyday phrases to the short words in the options.
 introduction: You will hear a hotel manager talking to new members of staff.
 script:
@@ -18,13 +18,13 @@ script:
     - speaker: Manager
       text: There are some good things about working here. You won't be charged for lunch or dinner when you're on duty. And if you ever want to stay at one of our other hotels, you'll only pay half the normal price. I'm afraid the pool and the car park are just for guests.
     - speaker: Manager
-      text: Now, during your first week, you'll spend a day in each part of the hotel. On Monday, you'll be at reception. The phone never stops ringing there, and there's always a line of people waiting, so you won't have a moment to sit down.
+      text: Now, during your first week, you'll spend a day in each part of the hotel. On Monday, you'll be at reception. You may notice a smell of paint, because we've just done the walls, and put in new carpets and curtains.
     - speaker: Manager
-      text: On Tuesday, you'll be in the kitchen. With all those sharp knives and wet floors, it's easy to get hurt, so please do exactly what the chef tells you.
+      text: On Tuesday, you'll be in the kitchen. It's down two sets of stairs and along several corridors, and nearly everyone gets lost the first time. Ask somebody to show you the way.
     - speaker: Manager
-      text: On Wednesday, it's the restaurant. You may notice a smell of paint, because we've just done the walls, and put in new carpets and curtains.
+      text: On Wednesday, it's the coffee shop. The orders never stop coming, and there's always a line of people waiting, so you won't have a moment to sit down.
     - speaker: Manager
-      text: And on Thursday, you'll be in the laundry. It's down two sets of stairs and along several corridors, and nearly everyone gets lost the first time. Ask somebody to show you the way.
+      text: And on Thursday, you'll be in the laundry. With all those strong chemicals and wet floors, it's easy to get hurt, so please do exactly what you're told.
 option_lists:
   comments:
     title: Descriptions
@@ -88,38 +88,38 @@ items:
     explanation: Lunch and dinner cost nothing, and half price is a discount. The pool and car park are only for guests.
   - id: q5
     question_type: matching_features
-    difficulty_band: 5
+    difficulty_band: 6
     heading: How is each place described?
     prompt: Reception
-    option_list: comments
-    answer: B
-    error_type: missed_paraphrase
-    evidence: The phone never stops ringing there, and there's always a line of people waiting
-    explanation: A ringing phone and a line of people show that it is very busy. She never uses the word “busy” itself.
-  - id: q6
-    question_type: matching_features
-    difficulty_band: 5.5
-    prompt: Kitchen
-    option_list: comments
-    answer: F
-    error_type: missed_paraphrase
-    evidence: it's easy to get hurt
-    explanation: A place where it is easy to get hurt is dangerous. Kitchens are often hot, but she does not say so.
-  - id: q7
-    question_type: matching_features
-    difficulty_band: 6
-    prompt: Restaurant
     option_list: comments
     answer: D
     error_type: missed_paraphrase
     evidence: we've just done the walls, and put in new carpets and curtains
     explanation: New paint, carpets and curtains mean it has been decorated. The work is finished, so it is not closed.
+  - id: q6
+    question_type: matching_features
+    difficulty_band: 5.5
+    prompt: Kitchen
+    option_list: comments
+    answer: A
+    error_type: missed_paraphrase
+    evidence: nearly everyone gets lost the first time
+    explanation: If people get lost on the way, it is hard to find. Kitchens are often hot, but she does not say so.
+  - id: q7
+    question_type: matching_features
+    difficulty_band: 5
+    prompt: Coffee shop
+    option_list: comments
+    answer: B
+    error_type: missed_paraphrase
+    evidence: The orders never stop coming, and there's always a line of people waiting
+    explanation: Endless orders and a line of people show that it is very busy. People are waiting to be served, not for it to open.
   - id: q8
     question_type: matching_features
     difficulty_band: 5.5
     prompt: Laundry
     option_list: comments
-    answer: A
+    answer: F
     error_type: missed_paraphrase
-    evidence: nearly everyone gets lost the first time
-    explanation: If people get lost on the way, it is hard to find. She mentions stairs, but not any danger.
+    evidence: it's easy to get hurt
+    explanation: A place where it is easy to get hurt is dangerous. She mentions chemicals and wet floors, but not heat.

@@ -24,13 +24,13 @@ script:
     - speaker: Librarian
       text: So, that's the building. Now let me explain how to join. There are four steps, and it only takes about five minutes.
     - speaker: Librarian
-      text: First, fill in a form. You'll find these on the table beside me, and there are plenty of pens.
+      text: First, take a ticket from the machine beside me, and wait until you're called. There's no form to fill in.
     - speaker: Librarian
-      text: After that, take it to the desk. We don't need your passport, but we do need to see something with your address on it, such as a letter from your bank.
+      text: After that, go to the desk. We don't need your passport, but we do need to see a letter with your name and address on it.
     - speaker: Librarian
-      text: The third step is to have your photo taken. We do that here, so you don't need to bring one. Then we'll print your card.
+      text: The third step is to pick a picture for your card. There are six to choose from. Then we'll print the card, and give you a password for our website.
     - speaker: Librarian
-      text: And last of all, choose a password. You'll need it when you use our website. Once you've done that, you can borrow up to ten books at a time.
+      text: And last of all, don't forget your calendar, which is a gift for every new member. Then you can borrow up to ten books at a time.
 figure:
   kind: drawing
   title: Library plan
@@ -100,36 +100,36 @@ items:
     question_type: flow_chart_completion
     difficulty_band: 4.5
     heading: How to join
-    prompt: 'Step 1: Complete a ___.'
-    accepted_answers: [form]
+    prompt: 'Step 1: Get a ___.'
+    accepted_answers: [ticket]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: First, fill in a form.
-    explanation: “First” signals step 1, and “fill in” means complete. The card comes later.
+    evidence: First, take a ticket from the machine
+    explanation: “First” signals step 1, taking a ticket. He says that there is no form.
   - id: q6
     question_type: flow_chart_completion
     difficulty_band: 5.5
-    prompt: 'Step 2: Show proof of your ___.'
-    accepted_answers: [address]
+    prompt: 'Step 2: Show staff a ___.'
+    accepted_answers: [letter]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: we do need to see something with your address on it
-    explanation: “After that” signals step 2, where you show your address. A passport is not needed.
+    evidence: we do need to see a letter
+    explanation: “After that” signals step 2, where you show a letter. A passport is not needed.
   - id: q7
     question_type: flow_chart_completion
     difficulty_band: 5
-    prompt: 'Step 3: Staff take your ___.'
-    accepted_answers: [photo, photograph]
+    prompt: 'Step 3: Choose a ___.'
+    accepted_answers: [picture]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: The third step is to have your photo taken.
-    explanation: “The third step” introduces the photo. Staff print the card; they do not take it.
+    evidence: The third step is to pick a picture for your card.
+    explanation: “The third step” introduces the picture, and “pick” means choose. The staff give you a password; you do not choose it.
   - id: q8
     question_type: flow_chart_completion
-    difficulty_band: 5
-    prompt: 'Step 4: Decide on a ___.'
-    accepted_answers: [password]
+    difficulty_band: 5.5
+    prompt: 'Step 4: Collect a free ___.'
+    accepted_answers: [calendar]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: And last of all, choose a password.
-    explanation: “Last of all” signals the final step, choosing a password. You choose books only after you have joined.
+    evidence: And last of all, don't forget your calendar
+    explanation: “Last of all” signals the final step, and a gift is free. The card is printed in step 3.

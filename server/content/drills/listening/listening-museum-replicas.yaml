@@ -24,11 +24,11 @@ script:
     - speaker: Imogen
       text: Then the plaster statues at the Harlow Institute. They were only ever meant for drawing classes. But the originals have stood out in city air for another century, so if you want to know what the faces looked like, it's the plaster you have to consult.
     - speaker: Fraser
-      text: And the painted temple figures. I gather people were appalled by the bright colours.
+      text: And the Corby Gallery, with its painted copies of temple figures. I gather people were appalled by the bright colours.
     - speaker: Imogen
       text: They were. They'd grown up with pure white marble, and they didn't thank the museum for telling them that it had never been so.
     - speaker: Fraser
-      text: Lastly, the bronze masks. The museum sent the originals back to their country of origin, and it's doubtful the trustees would ever have agreed if it had meant leaving the cases bare.
+      text: Lastly, the bronze masks at the Eastgate Museum. The originals were sent back to the country they came from, and it's doubtful the trustees would ever have agreed if it had meant leaving the cases bare.
     - speaker: Imogen
       text: So where do we stand? I've no quarrel with any copy, however perfect, so long as nobody is left to walk away thinking it's something else.
     - speaker: Fraser
@@ -83,8 +83,8 @@ items:
   - id: q4
     question_type: matching_features
     difficulty_band: 7.5
-    heading: What did the copies achieve in each case?
-    prompt: The cave
+    heading: What did the copies achieve in each place?
+    prompt: Montavel
     option_list: benefits
     answer: D
     error_type: missed_paraphrase
@@ -93,7 +93,7 @@ items:
   - id: q5
     question_type: matching_features
     difficulty_band: 8
-    prompt: The plaster statues
+    prompt: The Harlow Institute
     option_list: benefits
     answer: F
     error_type: missed_paraphrase
@@ -102,7 +102,7 @@ items:
   - id: q6
     question_type: matching_features
     difficulty_band: 8
-    prompt: The temple figures
+    prompt: The Corby Gallery
     option_list: benefits
     answer: A
     error_type: missed_paraphrase
@@ -111,7 +111,7 @@ items:
   - id: q7
     question_type: matching_features
     difficulty_band: 8.5
-    prompt: The bronze masks
+    prompt: The Eastgate Museum
     option_list: benefits
     answer: C
     error_type: missed_paraphrase

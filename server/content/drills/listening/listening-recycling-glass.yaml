@@ -10,21 +10,21 @@ script:
   speakers: {Lecturer: rms}
   lines:
     - speaker: Lecturer
-      text: Today I'm going to follow a used bottle through one recycling plant. I'll describe the process first, and then consider its benefits and its problems.
+      text: Today I'm going to follow a used bottle through the recycling plant at Denby Cross. I'll describe the process first, and then consider its benefits and its problems.
     - speaker: Lecturer
       text: When a lorry arrives, its load is weighed and tipped onto a moving belt. The first job is done by hand. Workers look out for things that people have put in the wrong bin, especially plates, which don't melt in the way that bottles do.
     - speaker: Lecturer
-      text: Once that's been done, the glass is broken up. The pieces then pass under magnets, which lift out any steel lids.
+      text: Once that's been done, the glass is broken up. The pieces then pass under magnets, which lift out lids, and a surprising number of keys.
     - speaker: Lecturer
       text: That still leaves the labels. You might think they'd be washed off with water, but at this plant the next machine uses air to blow them away.
     - speaker: Lecturer
       text: The glass is now almost ready for melting. Before that can happen, though, it has to be separated by colour. This is the work of cameras, which examine thousands of pieces every second.
     - speaker: Lecturer
-      text: By the way, that's why many towns no longer ask you to sort your bottles at home. Anyway, back to the process. The clean glass is mixed with sand and other raw materials, and heated to about fifteen hundred degrees.
+      text: By the way, that's why many towns no longer ask you to sort your bottles at home. Anyway, back to the process. The clean glass goes into a furnace, and while most of these burn gas, this one runs on electricity.
     - speaker: Lecturer
-      text: The liquid is then shaped into new bottles, which are slowly cooled. In the final stage, every one is checked for cracks, and any that fail go round again.
+      text: The liquid is then shaped into new bottles, which are slowly cooled. In the final stage, a machine checks the thickness of every one, and any that fail go round again.
     - speaker: Lecturer
-      text: So much for how it's done. Why is it worth doing? It reduces waste, of course, and it means less digging for materials. But for the manufacturer, the biggest attraction is the saving in energy, since old glass melts more easily.
+      text: So much for how it's done. Why is it worth doing? It saves energy and sand, of course, but for the owners of this plant, the biggest attraction is that they pay less tax.
     - speaker: Lecturer
       text: Let's turn, lastly, to the difficulties. Finding workers can be hard, and the machinery often needs repair. Above all, however, there's the cost of transport. Glass is heavy, and the nearest plant may be hundreds of miles away.
 figure:
@@ -32,11 +32,11 @@ figure:
   title: Recycling a bottle
   steps:
     - Workers remove objects such as {q1}
-    - Glass is crushed, and {q2} remove metal
+    - Magnets pick out lids and {q2}
     - Paper is removed with {q3}
     - '{q4} sort the pieces by colour'
-    - Glass is melted with materials such as {q5}
-    - New bottles are inspected for {q6}
+    - The glass is melted using {q5}
+    - New bottles are tested for {q6}
 items:
   - id: q1
     question_type: flow_chart_completion
@@ -50,12 +50,12 @@ items:
   - id: q2
     question_type: flow_chart_completion
     difficulty_band: 6
-    prompt: Glass is crushed, and ___ remove metal.
-    accepted_answers: [magnets]
+    prompt: Magnets pick out lids and ___.
+    accepted_answers: [keys]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: The pieces then pass under magnets
-    explanation: “Once that’s been done” moves you to this stage. Magnets do the removing; the lids are the metal.
+    evidence: which lift out lids, and a surprising number of keys
+    explanation: “Once that’s been done” moves you to this stage, where magnets lift out keys. Labels belong to the next stage.
   - id: q3
     question_type: flow_chart_completion
     difficulty_band: 6
@@ -77,30 +77,30 @@ items:
   - id: q5
     question_type: flow_chart_completion
     difficulty_band: 6
-    prompt: Glass is melted with materials such as ___.
-    accepted_answers: [sand]
+    prompt: The glass is melted using ___.
+    accepted_answers: [electricity]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: Anyway, back to the process. The clean glass is mixed with sand
-    explanation: “Anyway, back to the process” ends the remark about towns. The next stage adds sand.
+    evidence: while most of these burn gas, this one runs on electricity
+    explanation: “Anyway, back to the process” ends the remark about towns and brings you to melting. Gas is used at other plants.
   - id: q6
     question_type: flow_chart_completion
     difficulty_band: 5.5
-    prompt: New bottles are inspected for ___.
-    accepted_answers: [cracks]
+    prompt: New bottles are tested for ___.
+    accepted_answers: [thickness]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: In the final stage, every one is checked for cracks
+    evidence: In the final stage, a machine checks the thickness of every one
     explanation: “In the final stage” signals the last box. Shaping and cooling are not on the chart, so keep waiting.
   - id: q7
     question_type: sentence_completion
     difficulty_band: 6.5
-    prompt: For glass makers, the main benefit is a reduction in the amount of ___ used.
-    accepted_answers: [energy]
+    prompt: For the plant’s owners, the main benefit is a saving in ___.
+    accepted_answers: [tax, taxes]
     max_word_count: 1
     error_type: missed_signpost
-    evidence: the biggest attraction is the saving in energy
-    explanation: “The biggest attraction” marks the main benefit. Less waste and fewer materials are smaller points.
+    evidence: the biggest attraction is that they pay less tax
+    explanation: “The biggest attraction” marks the main benefit. Energy and sand are smaller points.
   - id: q8
     question_type: short_answer
     difficulty_band: 6.5

@@ -14,13 +14,13 @@ script:
     - speaker: Presenter
       text: This year it's in the usual place, and tickets cost the same as before. But instead of packing up on Sunday night, the organisers are carrying on until Tuesday.
     - speaker: Presenter
-      text: So, what's on? The boat parade is always popular. This time you don't have to stand and watch. Anyone who has something that floats is welcome to join in.
+      text: So, what's on? The boat building display is always popular. The workshop only holds fifteen people, so put your name down beforehand, or you'll be turned away.
     - speaker: Presenter
-      text: Then there's the puppet theatre. It's a simple story about a duck, and anybody over the age of seven will probably find it a bit slow, but the little ones will love it.
+      text: Then there's the puppet theatre, which this year has a ghost story for adults. The stage has no roof, so it will only go ahead if the rain stays away.
     - speaker: Presenter
-      text: The history walk is led by a local author. She can only take fifteen people, so put your name down beforehand, or you'll be turned away.
+      text: The history walk is led by a local author, dressed as a duck. Anybody over the age of seven will probably find it a bit silly, but the little ones will love it.
     - speaker: Presenter
-      text: And on Saturday evening, there's the balloon flight, when twenty hot air balloons rise over the town. At least, that's the plan. If there's more than a light breeze, they'll have to stay on the ground.
+      text: And on Saturday evening, there's the concert on the bridge. This time you don't have to stand and listen. Anyone who has an instrument is welcome to turn up and join in.
     - speaker: Presenter
       text: Now for some advice. All the stalls take cards, and there are plenty of taps for drinking water. But there are hardly any benches, so a folding chair is a good idea. And as the town centre will be closed to traffic, leave the car at home and come by bus or train.
     - speaker: Presenter
@@ -64,39 +64,39 @@ items:
     question_type: matching_features
     difficulty_band: 6
     heading: What is said about each event?
-    prompt: Boat parade
-    option_list: comments
-    answer: C
-    error_type: missed_paraphrase
-    evidence: Anyone who has something that floats is welcome to join in.
-    explanation: “Join in” means take part. He does not say that you need to book first.
-  - id: q4
-    question_type: matching_features
-    difficulty_band: 5.5
-    prompt: Puppet theatre
-    option_list: comments
-    answer: E
-    error_type: missed_paraphrase
-    evidence: the little ones will love it
-    explanation: “The little ones” are young children. They watch the story; he does not say that they take part.
-  - id: q5
-    question_type: matching_features
-    difficulty_band: 6
-    prompt: History walk
+    prompt: Boat building display
     option_list: comments
     answer: A
     error_type: missed_paraphrase
     evidence: put your name down beforehand
-    explanation: To “put your name down beforehand” is to book. An author leads it, but no prize is mentioned.
-  - id: q6
+    explanation: To “put your name down beforehand” is to book. It is a display, so visitors watch and do not take part.
+  - id: q4
     question_type: matching_features
     difficulty_band: 6
-    prompt: Balloon flight
+    prompt: Puppet theatre
     option_list: comments
     answer: D
     error_type: missed_paraphrase
-    evidence: If there's more than a light breeze, they'll have to stay on the ground.
-    explanation: A breeze is a wind, so the event depends on the weather. It may be cancelled, but it has not moved.
+    evidence: it will only go ahead if the rain stays away
+    explanation: The show will not happen if it rains. Puppets suggest children, but this story is for adults.
+  - id: q5
+    question_type: matching_features
+    difficulty_band: 5.5
+    prompt: History walk
+    option_list: comments
+    answer: E
+    error_type: missed_paraphrase
+    evidence: the little ones will love it
+    explanation: “The little ones” are young children. An author leads the walk, but no prize is mentioned.
+  - id: q6
+    question_type: matching_features
+    difficulty_band: 6
+    prompt: Concert
+    option_list: comments
+    answer: C
+    error_type: missed_paraphrase
+    evidence: Anyone who has an instrument is welcome to turn up and join in.
+    explanation: “Join in” means take part. You can just “turn up”, so there is no need to book.
   - id: q7
     question_type: multiple_choice
     difficulty_band: 6.5

@@ -12,13 +12,13 @@ script:
     - speaker: Lecturer
       text: Seagrass is often mistaken for seaweed, but the two are quite different. Its ancestors grew on land, and it has held on to a feature that gives those origins away. Even when completely under water, it produces flowers.
     - speaker: Lecturer
-      text: Why should we care about it? For one thing, a meadow acts as a brake. By the time waves have passed over all those leaves, much of their force is spent, and the shore behind loses less sand.
+      text: To see why it matters, take Carrick Sound, which lost its meadow forty years ago. The village, on its rock, was safe enough. But with nothing to act as a brake on the waves, the sea began eating away at the road.
     - speaker: Lecturer
-      text: For another, many of the fish that end up on our plates spend their first months there. There's food in other places too. What the open sea bed can't offer them is shelter.
+      text: Fishing suffered too. Lobsters were as plentiful as ever, but the boats that went after prawns came home a little emptier each year.
     - speaker: Lecturer
-      text: Unfortunately, meadows are shrinking. When fertiliser washes off farmland, tiny algae multiply and cloud the water, and the plants beneath are starved of light.
+      text: As for why the plants died, a nearby farm took the blame at the time. These days, the finger points at a factory, whose waste clouded the water and starved them of light.
     - speaker: Lecturer
-      text: Let me turn to a restoration project at Carrick Sound. In the first year, the team simply scattered seed from a boat. They had worried about storms, and about whether the seed was healthy, but in the event, most of it ended up as a meal for crabs.
+      text: Let me turn to the project to bring the meadow back. In the first year, the team simply scattered seed from a boat. They had worried about storms, and about whether the seed was healthy, but in the event, most of it ended up as a meal for crabs.
     - speaker: Lecturer
       text: So they switched to planting it in small cloth bags. That worked, and the materials cost next to nothing. The catch is that every bag must be filled and tied by hand, so that a modest patch swallows up hundreds of hours.
     - speaker: Lecturer
@@ -35,34 +35,34 @@ items:
     max_word_count: 1
     error_type: missed_paraphrase
     evidence: it has held on to a feature that gives those origins away. Even when completely under water, it produces flowers.
-    explanation: “Gives those origins away” means “is evidence of where it came from”. The feature is its flowers; leaves belong to the next point.
+    explanation: “Gives those origins away” means “shows where it came from”, not that something was lost. The feature is its flowers.
   - id: q2
     question_type: summary_completion
     difficulty_band: 6.5
-    prompt: Meadows limit coastal erosion by weakening ___.
-    accepted_answers: [waves]
+    prompt: At Carrick Sound, the loss of seagrass led to erosion of the ___.
+    accepted_answers: [road]
     max_word_count: 1
     error_type: missed_paraphrase
-    evidence: By the time waves have passed over all those leaves, much of their force is spent
-    explanation: “Their force is spent” means the waves become weaker. Sand is what the shore keeps as a result.
+    evidence: the sea began eating away at the road
+    explanation: “Eating away at” describes erosion. The village and its rock were safe.
   - id: q3
     question_type: summary_completion
     difficulty_band: 7
-    prompt: The young of commercial species depend on meadows for ___.
-    accepted_answers: [shelter]
+    prompt: There was also a gradual decline in catches of ___.
+    accepted_answers: [prawns]
     max_word_count: 1
     error_type: missed_paraphrase
-    evidence: What the open sea bed can't offer them is shelter.
-    explanation: Fish that “end up on our plates” are commercial species. They can find food elsewhere, but not shelter.
+    evidence: the boats that went after prawns came home a little emptier each year
+    explanation: “A little emptier each year” is a gradual decline. “As plentiful as ever” means that lobsters did not decline.
   - id: q4
     question_type: summary_completion
     difficulty_band: 7
-    prompt: Agricultural pollution leaves seagrass with too little ___.
-    accepted_answers: [light, sunlight]
+    prompt: The loss of the meadow is now attributed to a ___.
+    accepted_answers: [factory]
     max_word_count: 1
     error_type: missed_paraphrase
-    evidence: the plants beneath are starved of light
-    explanation: “Starved of” means “left with too little”. Fertiliser is the pollution, not the thing that is missing.
+    evidence: These days, the finger points at a factory
+    explanation: “The finger points at” means “is attributed to”. The farm was blamed in the past.
   - id: q5
     question_type: single_choice
     difficulty_band: 6.5

@@ -106,7 +106,7 @@ items:
   - id: q7
     question_type: note_completion
     difficulty_band: 7.5
-    prompt: For recent purchases, provide the ___.
+    prompt: 'Documents needed: passport, visa and some ___'
     accepted_answers: [receipts]
     max_word_count: 1
     error_type: spelling

@@ -47,7 +47,7 @@ script:
     - speaker: Customer
       text: And do I need to bring anything, apart from my swimming shorts?
     - speaker: Receptionist
-      text: Just a towel. Everyone has to wear a swimming cap, but we'll give you one of those for free.
+      text: Just a coin, for the locker. We'll lend you a towel, and we'll give you a swimming cap for free.
     - speaker: Customer
       text: Great. I'm a little nervous, but I'm looking forward to it.
     - speaker: Receptionist
@@ -124,8 +124,8 @@ items:
     question_type: form_completion
     difficulty_band: 5.5
     prompt: 'Must bring: shorts and a ___'
-    accepted_answers: [towel]
+    accepted_answers: [coin]
     max_word_count: 1
     error_type: spelling
-    evidence: Just a towel.
-    explanation: He must bring a towel. He also needs a cap, but the pool gives him one.
+    evidence: Just a coin, for the locker.
+    explanation: He must bring a coin, spelled with “oi”. The pool provides the towel and the cap.

@@ -24,19 +24,19 @@ script:
     - speaker: Tutor
       text: Let's go through the activities you tried. How was the team quiz?
     - speaker: Joel
-      text: They cared so much about beating each other that two of the teams ended up shouting, and weren't on speaking terms at lunch.
+      text: The lesson itself was fine. But I was up until midnight, three nights running, writing all the questions.
     - speaker: Tutor
       text: Oh dear. And building models of molecules?
     - speaker: Joel
-      text: The lesson itself was fine. But I was up until midnight, three nights running, cutting out all the pieces.
+      text: There weren't enough pieces to go round, so two of the groups ended up shouting, and weren't on speaking terms at lunch.
     - speaker: Tutor
       text: What about the video?
     - speaker: Joel
-      text: I'd chosen one made for university students, and it went straight over their heads.
+      text: There are a few children who never put their hands up, and after watching it they suddenly had plenty to say. I'll definitely show it again.
     - speaker: Tutor
       text: And you also tried discussion in pairs.
     - speaker: Joel
-      text: Yes. There are a few children who never put their hands up, and suddenly they had plenty to say. I'll definitely do that again.
+      text: Yes. I'd taken the topic from one of my own university seminars, and it went straight over their heads.
     - speaker: Tutor
       text: Good. Now, I've looked at your written journal. It's a very full record of what took place each day. What I don't see is you stepping back and asking what it all means.
     - speaker: Joel
@@ -80,41 +80,41 @@ items:
     explanation: His lessons ended before he had finished, which is a problem with time. Behaviour and explanations were fine.
   - id: q3
     question_type: matching_features
-    difficulty_band: 6
+    difficulty_band: 6.5
     heading: What does Joel say about each activity?
     prompt: Team quiz
     option_list: results
-    answer: F
-    error_type: missed_paraphrase
-    evidence: two of the teams ended up shouting, and weren't on speaking terms at lunch
-    explanation: Shouting and refusing to speak are signs of conflict. “Not on speaking terms” is not about quiet pupils.
-  - id: q4
-    question_type: matching_features
-    difficulty_band: 6.5
-    prompt: Building models
-    option_list: results
     answer: E
     error_type: missed_paraphrase
-    evidence: I was up until midnight, three nights running, cutting out all the pieces
-    explanation: Three late nights of cutting is long preparation. It cost him time, but he says nothing about money.
+    evidence: I was up until midnight, three nights running, writing all the questions
+    explanation: Three late nights of writing is long preparation. It cost him time, but he says nothing about money.
+  - id: q4
+    question_type: matching_features
+    difficulty_band: 6
+    prompt: Building models
+    option_list: results
+    answer: F
+    error_type: missed_paraphrase
+    evidence: two of the groups ended up shouting, and weren't on speaking terms at lunch
+    explanation: Shouting and refusing to speak are signs of conflict. “Not on speaking terms” is not about quiet pupils.
   - id: q5
     question_type: matching_features
-    difficulty_band: 7
+    difficulty_band: 6.5
     prompt: Video
+    option_list: results
+    answer: C
+    error_type: missed_paraphrase
+    evidence: There are a few children who never put their hands up, and after watching it they suddenly had plenty to say.
+    explanation: Children who never put their hands up are the quieter pupils. It went well, but no test is mentioned.
+  - id: q6
+    question_type: matching_features
+    difficulty_band: 7
+    prompt: Discussion in pairs
     option_list: results
     answer: A
     error_type: missed_paraphrase
     evidence: it went straight over their heads
-    explanation: If something goes “over your head”, it is too difficult for you. The video was made for university students.
-  - id: q6
-    question_type: matching_features
-    difficulty_band: 6.5
-    prompt: Discussion in pairs
-    option_list: results
-    answer: C
-    error_type: missed_paraphrase
-    evidence: There are a few children who never put their hands up, and suddenly they had plenty to say.
-    explanation: Children who never put their hands up are the quieter pupils. It went well, but no test is mentioned.
+    explanation: If something goes “over your head”, it is too difficult for you. Pair work often helps quiet pupils, but Joel does not say that here.
   - id: q7
     question_type: single_choice
     difficulty_band: 7.5

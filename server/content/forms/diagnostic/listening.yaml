@@ -36,7 +36,7 @@ groups:
         - speaker: Caller
           text: That's no problem. And what do we have to do at the end of the evening?
         - speaker: Manager
-          text: There are three things. First, put the chairs back against the wall. Second, check that you've shut all the windows. And finally, lock the door and drop the key through the letter box.
+          text: There are three things. First, put the chairs back against the wall. Second, check the heating, because people often leave it on. And finally, lock the door and drop the key through the letter box.
         - speaker: Caller
           text: That all sounds easy enough. Thank you very much.
     items:
@@ -92,12 +92,12 @@ groups:
         question_type: sentence_completion
         criterion: listening_following_structure
         difficulty_band: 4
-        prompt: After moving the chairs, the caller must make sure that the ___ are closed.
-        accepted_answers: [windows]
+        prompt: After the party, the caller’s second job is to check the ___.
+        accepted_answers: [heating]
         max_word_count: 1
         error_type: missed_signpost
-        evidence: Second, check that you've shut all the windows.
-        explanation: '“Second” introduces the job after the chairs: shutting the windows. The door comes last, after “finally”.'
+        evidence: Second, check the heating
+        explanation: “Second” introduces the heating. The chairs come first, and the door comes last, after “finally”.
   - id: diagnostic-listening-2
     title: A visit to Fernhill Farm
     time_limit_seconds: 230
@@ -329,9 +329,9 @@ groups:
         - speaker: Lecturer
           text: Today we're looking at an industry that has completely disappeared. In the nineteenth century, ice was cut from frozen lakes in the north-eastern United States, and shipped as far away as India.
         - speaker: Lecturer
-          text: At first, the harvest was slow, because men did all the cutting with axes and saws. Costs fell sharply with the arrival of a new blade, which was pulled across the lake by horses, and produced blocks of a regular size.
+          text: At first, men did all the cutting by hand, but costs fell sharply with the arrival of a blade pulled by horses. The harvest gave farmers a winter income, and building the huge stores kept carpenters busy too.
         - speaker: Lecturer
-          text: Packed in sawdust, these could survive months at sea. Merchants soon realised that the cold space around them was valuable too. Ships that would come home loaded with cotton or spices went out with barrels of apples tucked in among the blocks.
+          text: Packed in sawdust, the blocks could survive months at sea, provided that the hold had good drainage. The cold space around them was valuable as well. Ships that would come home loaded with cotton or spices went out with barrels of apples tucked in among the blocks.
         - speaker: Lecturer
           text: Persuading anyone to buy was another matter. It's tempting to suppose that people in hot countries were waiting eagerly for ice, but few had ever felt the lack of it. Traders had to give it away until a curiosity had hardened into a habit. The appetite, in other words, was as much their product as the ice was.
         - speaker: Lecturer
@@ -344,22 +344,22 @@ groups:
         criterion: listening_detail_and_spelling
         difficulty_band: 6
         heading: The ice trade
-        prompt: Harvesting became cheaper with a cutting tool drawn by ___
-        accepted_answers: [horses]
+        prompt: It created work for farmers and ___.
+        accepted_answers: [carpenters]
         max_word_count: 1
         error_type: singular_plural
-        evidence: a new blade, which was pulled across the lake by horses
-        explanation: '“Drawn by” means “pulled by”, and the word is plural: horses. Men did the cutting before this tool arrived.'
+        evidence: building the huge stores kept carpenters busy too
+        explanation: “Kept carpenters busy” means it gave them work, and the word is plural. Horses pulled the blade but are not a group of workers like farmers.
       - id: q2
         question_type: note_completion
         criterion: listening_detail_and_spelling
         difficulty_band: 8
-        prompt: 'Material that protected the ice on long voyages: ___'
-        accepted_answers: [sawdust]
+        prompt: Long voyages required suitable packing and effective ___.
+        accepted_answers: [drainage]
         max_word_count: 1
         error_type: spelling
-        evidence: Packed in sawdust, these could survive months at sea.
-        explanation: The answer comes before “months at sea”, which matches “long voyages”. “Sawdust” is one word; cotton was cargo for the journey home.
+        evidence: provided that the hold had good drainage
+        explanation: “Provided that” introduces the second requirement, “drainage”, spelled “drain” plus “-age”. Sawdust is the packing.
       - id: q3
         question_type: note_completion
         criterion: listening_detail_and_spelling

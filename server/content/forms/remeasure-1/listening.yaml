@@ -151,7 +151,7 @@ groups:
       speakers: {Lecturer: rms}
       lines:
         - speaker: Lecturer
-          text: Most ants find their way home by following a chemical trail. On the salt flats of North Africa, where the ground is scorching, such a trail wouldn't last. Yet the desert ant wanders far in search of dead insects, and then runs home in an almost straight line.
+          text: Most ants find their way home by following a chemical trail. On the salt flats of North Africa, where the ground is scorching, such a trail wouldn't last. Yet the desert ant wanders far in search of dead insects, dodging the spiders that hunt it, and then runs home in an almost straight line.
         - speaker: Lecturer
           text: To do that, it needs to know two things, direction and distance. I'll take distance first, since it produced the more famous experiment.
         - speaker: Lecturer
@@ -176,12 +176,12 @@ groups:
         criterion: listening_detail_and_spelling
         difficulty_band: 6.5
         heading: Desert ants
-        prompt: They leave the nest to look for dead ___.
-        accepted_answers: [insects]
+        prompt: 'Dangers outside the nest: heat and ___'
+        accepted_answers: [spiders]
         max_word_count: 1
         error_type: singular_plural
-        evidence: wanders far in search of dead insects
-        explanation: “In search of” means “to look for”. The word is plural, so “insect” is wrong.
+        evidence: dodging the spiders that hunt it
+        explanation: Spiders hunt the ant, and the word is plural. Dead insects are its food, not a danger.
       - id: q2
         question_type: single_choice
         criterion: listening_distractors

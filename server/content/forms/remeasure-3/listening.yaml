@@ -149,13 +149,13 @@ groups:
         - speaker: Lecturer
           text: Managers tend to treat a queue as a problem of arithmetic. But how long people wait and how long they feel they've waited are only loosely connected, and it's the second that decides whether they come back.
         - speaker: Lecturer
-          text: I'll look at three influences on that feeling, namely boredom, uncertainty and unfairness. The classic remedy for the first is found in tall buildings, where mirrors beside the lifts give people something to do.
+          text: I'll look at three influences on that feeling, namely boredom, uncertainty and unfairness. The classic remedy for the first is to hang mirrors beside the lifts, though one hotel I studied did better still with puzzles.
         - speaker: Lecturer
           text: The second was studied at a clinic in the town of Harbury. Staff had tried offering free drinks, and then a television, with no effect on complaints. They had been about to hire another receptionist when a screen showing likely waiting times made that unnecessary.
         - speaker: Lecturer
           text: Incidentally, the figures on it were not quite honest. The clinic erred on the gloomy side, so that being called came, more often than not, as a pleasant surprise.
         - speaker: Lecturer
-          text: That brings me to the last of the three. The others cause irritation or anxiety, but this one produces anger. The usual cure is a single line that feeds all the counters, so that nobody is overtaken.
+          text: That brings me to the last of the three. The others cause irritation or anxiety, but this one produces suspicion. The usual cure is a single line that feeds all the counters, so that nobody is overtaken.
         - speaker: Lecturer
           text: One chain of shops tried exactly that. Its directors feared that the sight of one long line would drive people away, while the staff predicted arguments. Neither happened. Nor, admittedly, did the rise in sales that consultants had promised. What nobody had foreseen was that cashiers, no longer having a line of their own, would ease off.
         - speaker: Lecturer
@@ -180,12 +180,12 @@ groups:
         question_type: sentence_completion
         criterion: listening_detail_and_spelling
         difficulty_band: 6.5
-        prompt: In high-rise buildings, ___ help to keep waiting people occupied.
-        accepted_answers: [mirrors]
+        prompt: One hotel found that ___ were the best way to occupy waiting guests.
+        accepted_answers: [puzzles]
         max_word_count: 1
         error_type: singular_plural
-        evidence: mirrors beside the lifts give people something to do
-        explanation: “Mirrors” is plural and has a double R. The lifts are what people are waiting for.
+        evidence: one hotel I studied did better still with puzzles
+        explanation: “Puzzles” is plural and has a double Z. Mirrors are the usual remedy, but puzzles worked better.
       - id: q3
         question_type: single_choice
         criterion: listening_distractors
@@ -217,10 +217,10 @@ groups:
         criterion: listening_following_structure
         difficulty_band: 6.5
         prompt: Unfairness in a queue leads to a feeling of ___.
-        accepted_answers: [anger]
+        accepted_answers: [suspicion]
         max_word_count: 1
         error_type: missed_signpost
-        evidence: That brings me to the last of the three. The others cause irritation or anxiety, but this one produces anger.
+        evidence: That brings me to the last of the three. The others cause irritation or anxiety, but this one produces suspicion.
         explanation: “The last of the three” is unfairness. Irritation and anxiety come from the other two influences.
       - id: q6
         question_type: single_choice
