@@ -29,7 +29,7 @@ script:
     - speaker: Mechanic
       text: I'm afraid not. I'd normally say Wednesday, but my assistant's on holiday, so it will be Thursday.
     - speaker: Customer
-      text: Fine. I'll come after work. You close at six, don't you?
+      text: Fine. I'll come after work. You shut at six, don't you?
     - speaker: Mechanic
       text: At five on most days, but that's our late night, so we're here until seven. Is there anything else you need? We have some helmets on special offer.
     - speaker: Customer

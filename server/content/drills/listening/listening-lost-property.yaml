@@ -2,7 +2,7 @@ id: listening-lost-property
 title: A bag left on a train
 criterion: listening_detail_and_spelling
 band: 5.5
-minutes: 6
+minutes: 7
 summary: Complete a form with times, codes and descriptions.
 introduction: You will hear a passenger phoning a railway company’s lost property office.
 script:
@@ -44,7 +44,7 @@ script:
       text: I understand. If the bag turns up, you can collect it from us for nothing, or we can post it to you. That costs £12.50.
       spoken: I understand. If the bag turns up, you can collect it from us for nothing, or we can post it to you. That costs twelve pounds fifty.
     - speaker: Passenger
-      text: I'd like it posted, please. I live quite a long way from your office.
+      text: I'd like it posted, please. My home is quite a long way from your office.
     - speaker: Clerk
       text: Fine. I've just sent a reference number to your phone. Could you tell me what it says, so I know it's arrived?
     - speaker: Passenger

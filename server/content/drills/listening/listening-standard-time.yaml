@@ -24,7 +24,7 @@ script:
     - speaker: Lecturer
       text: Now, I left something hanging a moment ago. In the far west, the gap was some twenty minutes, enough to make a witness miss a hearing at court.
     - speaker: Lecturer
-      text: Where does this leave us? Next week's topic was to have been international time zones, followed by daylight saving. But neither makes much sense until you've seen how time was enforced inside factories, so we'll make that detour first, and then resume in the order planned.
+      text: Where does this leave us? Next week's topic was to have been international time zones, followed by daylight saving. But neither makes much sense until you've seen how time was enforced inside factories, so we'll make that detour first, and then continue in the order planned.
 option_lists:
   roles:
     title: Contributions
@@ -118,5 +118,5 @@ items:
       - Timekeeping at work
     answer: A
     error_type: missed_signpost
-    evidence: so we'll make that detour first, and then resume in the order planned
+    evidence: so we'll make that detour first, and then continue in the order planned
     explanation: Factories now come first, and then the old order continues with time zones. Daylight saving was second in the old plan but is now third.

@@ -82,7 +82,7 @@ groups:
         prompt: What does the manager say about the kitchen?
         options:
           - It has no fridge.
-          - Guests must bring their own plates.
+          - There are no plates.
           - Food cannot be cooked there.
         answer: C
         error_type: missed_paraphrase
@@ -122,6 +122,7 @@ groups:
           text: Finally, a word about helping us. Most visitors offer to work with the animals, but there's a waiting list for that. What we're really short of is people who can get behind the wheel and take our vegetable boxes out to customers.
         - speaker: Guide
           text: The café was struggling for staff, though some students have now filled that gap, and school tours are led by our own teachers. But if you have a head for figures, our treasurer would be very glad of a hand.
+          spoken: The caffay was struggling for staff, though some students have now filled that gap, and school tours are led by our own teachers. But if you have a head for figures, our treasurer would be very glad of a hand.
     figure:
       kind: drawing
       title: Fernhill City Farm
@@ -349,7 +350,7 @@ groups:
         max_word_count: 1
         error_type: singular_plural
         evidence: building the huge stores kept carpenters busy too
-        explanation: “Kept carpenters busy” means it gave them work, and the word is plural. Horses pulled the blade but are not a group of workers like farmers.
+        explanation: “Kept carpenters busy” means it gave them work, and the word is plural. Horses are mentioned for cutting costs, not for creating jobs.
       - id: q2
         question_type: note_completion
         criterion: listening_detail_and_spelling

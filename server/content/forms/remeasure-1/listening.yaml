@@ -247,7 +247,7 @@ groups:
         difficulty_band: 8
         prompt: What will the next lecture be about?
         options:
-          - Machines that copy ant behaviour
+          - Robots based on ants
           - How ants process information
           - How migrating birds navigate
         answer: B

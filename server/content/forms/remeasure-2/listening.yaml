@@ -25,8 +25,8 @@ groups:
         - speaker: Organiser
           text: At the finish, we'd planned to give everyone a shirt, but they haven't arrived. Medals are only for the first three. So please make sure that each runner gets a cap.
         - speaker: Organiser
-          text: If you have any problems, speak to our safety officer, Mrs Jeavey. That's J-E-A-V-E-Y. You'll find her number on the back of your badge.
-          spoken: If you have any problems, speak to our safety officer, Mrs Jeavey. That's jay, ee, ay, vee, ee, why. You'll find her number on the back of your badge.
+          text: If you have any problems, speak to our safety officer, Karen Jeavey. That's J-E-A-V-E-Y. You'll find her number on the back of your badge.
+          spoken: If you have any problems, speak to our safety officer, Karen Jeavey. That's jay, ee, ay, vee, ee, why. You'll find her number on the back of your badge.
     figure:
       kind: drawing
       title: The park
@@ -71,8 +71,8 @@ groups:
         difficulty_band: 4
         prompt: This year’s race will raise money for
         options:
-          - a primary school.
-          - a hospital.
+          - a school.
+          - the local hospital.
           - an animal centre.
         answer: B
         error_type: missed_paraphrase
@@ -141,7 +141,7 @@ groups:
         question_type: sentence_completion
         criterion: listening_detail_and_spelling
         difficulty_band: 5.5
-        prompt: The safety officer is Mrs ___.
+        prompt: The safety officer is Karen ___.
         accepted_answers: [Jeavey]
         max_word_count: 1
         error_type: spelling
@@ -218,8 +218,8 @@ groups:
         prompt: What does Leah now think about the errors in people’s memories?
         options:
           - They make the interviews unreliable.
-          - They reveal where blame is placed.
-          - They show that the records are incomplete.
+          - They reveal where people place the blame.
+          - They expose gaps in the records.
         answer: B
         error_type: missed_paraphrase
         evidence: Now I think the mistake is the interesting part. It tells you whom they hold responsible.

@@ -205,8 +205,8 @@ groups:
         difficulty_band: 8
         prompt: What does the lecturer say about the clinic’s figures?
         options:
-          - They made patients feel pessimistic.
-          - They were deliberately inflated.
+          - They made patients pessimistic.
+          - They were deliberately exaggerated.
           - They contained careless errors.
         answer: B
         error_type: missed_paraphrase

@@ -133,8 +133,8 @@ groups:
         prompt: What does the officer say about foot passengers?
         options:
           - They will leave the ship first.
-          - They must show their tickets again.
-          - They can get help with luggage.
+          - They must show a ticket.
+          - They get help with luggage.
         answer: A
         error_type: missed_paraphrase
         evidence: Those of you without a vehicle will be getting off before everybody else
