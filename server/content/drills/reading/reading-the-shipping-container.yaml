@@ -122,7 +122,7 @@ items:
     prompt: Which subtitle best suits the whole passage?
     options:
       - The life and career of a businessman
-      - A simple idea with wide consequences
+      - A simple idea with far-reaching consequences
       - How the world's great ports were rebuilt
       - An invention that failed to keep its promise
     answer: B

@@ -83,7 +83,7 @@ items:
     evidence: Had the council raised an equivalent sum from a bank, the liability would have been published and debated;
       taken from the pipes, it appeared nowhere
     explanation: Delaying repairs is presented as a hidden loan that others must repay. The treasurer was rewarded, but
-      the writer does not think he or she was prudent.
+      the writer does not think the policy was prudent.
   - id: q4
     question_type: matching_headings
     difficulty_band: 7.5

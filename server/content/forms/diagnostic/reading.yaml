@@ -1,38 +1,38 @@
 groups:
   - id: diagnostic-reading-1
-    title: The ice trade of Lake Orrin
+    title: The pigeon post of Orrin Island
     time_limit_seconds: 720
     introduction: Read the passage and answer the questions. The people and places named in this passage are invented.
     passage:
-      - For almost seventy years, the town of Halvard made its living by selling frozen water. The trade began in 1852,
-        when a timber merchant, Edith Marrow, found that one of her ships was about to sail south half empty. Rather than
-        waste the space, she filled it with blocks of ice from nearby Lake Orrin. She expected to earn very little from
-        them. In fact, the ice sold for more than the wood, and within five years she had given up timber altogether.
-      - Collecting the ice followed the same steps every winter. First, the snow was cleared from the lake. Next, horses
-        pulled a blade across the surface to mark it out in squares. Men then cut along these lines with long saws and floated
-        the blocks to the shore. Most of the men were farmers, who had little to do in their own fields at that time of
-        year. They were paid at the end of each day, and they had to bring their own boots and gloves.
-      - Stopping the blocks from melting was harder than cutting them. Marrow's first storehouse was lined with straw, and
-        half of its contents had turned to water by June. She then tried sawdust, which the local mills were happy to give
-        away. Packed between double walls, it worked so well that only a tenth of the ice was lost. She also had the roofs
-        painted white to reflect the sun.
-      - The earliest customers were hotels, which wanted cold drinks for their guests. Hospitals followed, and by 1880 fishing
-        companies were buying more than all the other customers together. Orrin ice was so clear that a newspaper could
-        be read through it. Before long, traders from other lakes were painting the word “Orrin” on their own carts, although
-        they had never been near the place.
-      - The first ice-making factory on the south coast opened in 1895. People in Halvard laughed at the news and built
-        two more storehouses the following year. But the machines became cheaper, and they could work in any weather. When
-        two mild winters in a row left the lake almost without ice, buyers turned to the factories, and few came back. The
-        last blocks were cut in 1920. Only one storehouse is still standing, and it is now used as a theatre.
+      - For almost thirty years, the fastest way to send a message from Orrin Island was by bird. The mail boat called only
+        once a week, so in 1882 the island's schoolteacher, Edith Marrow, began using her pigeons to carry notes to her
+        sister on the mainland. When she offered to send messages for her neighbours too, she expected two or three a month.
+        In the first week alone, she was given ninety. Within a year, she had left the school to run the service full time.
+      - Every young pigeon was prepared in the same way. First, it was allowed to fly freely around its home for a few weeks.
+        Next, it was carried a short distance in a basket and set free. Fishermen then took it out to sea, a little further
+        each time. Finally, it made the whole journey of eighty kilometres. The fishermen were paid for their help at the
+        end of each month.
+      - Keeping the messages readable was harder than training the birds. At first Marrow wrapped each note in cotton, but
+        on wet days the ink ran and half of the words were lost. She then tried small tubes made of rubber, which were light
+        and kept out the rain completely. She also asked her customers to write in pencil. After that, almost every message
+        arrived in perfect condition.
+      - The earliest customers were families who wanted to share their news. The island's doctor followed, using the birds
+        to order medicines, and by 1890 wool traders were sending more messages than all the other customers together. Another
+        pigeon service opened that year and charged half as much, but its birds often got lost. The traders tried it for
+        a month and then all went back to Marrow.
+      - A telegraph cable reached the island in 1905. To begin with, telegrams were so expensive that Marrow lost very little
+        business, and she even built a larger house for her birds. But the price of a telegram fell year by year. Then a
+        new steamship began bringing letters every day, and few people needed pigeons any longer. The last message was sent
+        in 1910. The birds' house is still standing, and it is now a café.
     option_lists:
       headings:
         title: List of headings
         options:
-          - Finding a way to reduce losses
-          - Why farmers left their land for good
-          - The stages of the winter work
-          - A disagreement with the local mills
-          - The dangers of working on the lake
+          - Protecting notes from the weather
+          - How fishermen sent their news home
+          - The stages of training
+          - A disagreement with some customers
+          - The dangers of working at sea
     items:
       - id: q1
         question_type: matching_headings
@@ -42,9 +42,9 @@ groups:
         option_list: headings
         answer: C
         error_type: detail_vs_main_idea
-        evidence: Collecting the ice followed the same steps every winter.
-        explanation: The paragraph lists the steps of the work with “first”, “next” and “then”. Farmers are a detail, and
-          no danger is described.
+        evidence: Every young pigeon was prepared in the same way.
+        explanation: The paragraph lists the steps of training with “first”, “next” and “finally”. Fishermen helped, but
+          they were not sending news.
       - id: q2
         question_type: matching_headings
         criterion: reading_main_ideas
@@ -53,112 +53,112 @@ groups:
         option_list: headings
         answer: A
         error_type: detail_vs_main_idea
-        evidence: Stopping the blocks from melting was harder than cutting them.
-        explanation: The whole paragraph is about losing less ice. The mills are mentioned, but they were happy to help,
-          so there was no disagreement.
+        evidence: Keeping the messages readable was harder than training the birds.
+        explanation: The whole paragraph is about stopping rain from spoiling the notes. Customers are mentioned, but there
+          was no disagreement.
       - id: q3
         question_type: true_false_not_given
         criterion: reading_evaluating_statements
         difficulty_band: 4
-        prompt: Edith Marrow sold wood before she sold ice.
+        prompt: Edith Marrow worked as a teacher before she started the pigeon post.
         answer: 'True'
         error_type: missed_paraphrase
-        evidence: a timber merchant, Edith Marrow, found that one of her ships was about to sail south half empty
-        explanation: She was already a “timber merchant”, a person who sells wood. Not Given is tempting only if you miss
-          that timber means wood.
+        evidence: in 1882 the island's schoolteacher, Edith Marrow, began using her pigeons to carry notes
+        explanation: She was the island's schoolteacher when she began. She left the school only later, so do not choose
+          False.
       - id: q4
         question_type: true_false_not_given
         criterion: reading_evaluating_statements
         difficulty_band: 6
-        prompt: The ice cutters earned more on the lake than they did from farming.
+        prompt: The fishermen received more money for taking a bird a longer distance.
         answer: Not Given
         error_type: false_vs_not_given
-        evidence: They were paid at the end of each day
-        explanation: We learn when the men were paid, but not how much. True is tempting, but the passage never compares
-          the two incomes.
+        evidence: The fishermen were paid for their help at the end of each month.
+        explanation: We learn when the fishermen were paid, but not how the amount was decided. True seems sensible, but
+          the passage does not say it.
       - id: q5
         question_type: true_false_not_given
         criterion: reading_evaluating_statements
         difficulty_band: 5
-        prompt: In 1880, hotels were the biggest buyers of the ice.
+        prompt: In 1890, families were the biggest users of the service.
         answer: 'False'
         error_type: keyword_match
-        evidence: by 1880 fishing companies were buying more than all the other customers together
-        explanation: Fishing companies bought the most in 1880. Hotels were the first customers, not the biggest at that
-          date.
+        evidence: by 1890 wool traders were sending more messages than all the other customers together
+        explanation: Wool traders sent the most messages in 1890. Families were the first customers, not the biggest at
+          that date.
       - id: q6
         question_type: short_answer
         criterion: reading_locating_information
         difficulty_band: 4
-        prompt: Which animals helped to prepare the ice for cutting?
+        prompt: Which member of Marrow's family received her first notes?
         accepted_answers:
-          - horses
-        max_word_count: 1
+          - (her) sister
+          - the sister
+          - Marrow's sister
+        max_word_count: 2
         error_type: wrong_location
-        evidence: horses pulled a blade across the surface to mark it out in squares
-        explanation: Horses pulled the blade that marked the ice before the men cut it. Copy the plural form from the passage.
+        evidence: began using her pigeons to carry notes to her sister on the mainland
+        explanation: The first notes went to her sister. Her neighbours used the service later, and they were not family.
       - id: q7
         question_type: sentence_completion
         criterion: reading_locating_information
         difficulty_band: 5
-        prompt: Marrow greatly reduced melting by filling the storehouse walls with ___.
+        prompt: The most successful covering for the messages was made of ___.
         accepted_answers:
-          - sawdust
+          - rubber
         max_word_count: 1
         error_type: wrong_location
-        evidence: She then tried sawdust, which the local mills were happy to give away. Packed between double walls, it
-          worked so well
-        explanation: Sawdust cut the loss to a tenth. Straw was tried first, but half of the ice melted.
+        evidence: She then tried small tubes made of rubber, which were light and kept out the rain completely.
+        explanation: Rubber kept out all the rain. Cotton was tried first, but half of the words were lost.
       - id: q8
         question_type: multiple_choice
         criterion: reading_locating_information
         difficulty_band: 6
-        prompt: Which TWO things helped to end Halvard's ice trade?
+        prompt: Which TWO things helped to end the pigeon post?
         options:
-          - Pollution of the lake
-          - A shortage of space in the storehouses
-          - Unusually warm weather
-          - Rising shipping charges
-          - The falling cost of machinery
+          - Many of the birds became ill.
+          - There was too little space for the birds.
+          - Another service became cheaper.
+          - Marrow moved to the mainland.
+          - Mail started to come more often.
         answers:
           - C
           - E
         error_type: missed_paraphrase
-        evidence: But the machines became cheaper, and they could work in any weather. When two mild winters in a row left
-          the lake almost without ice
-        explanation: Machines “became cheaper”, and there were two “mild” (warm) winters. More storehouses were built, but
+        evidence: But the price of a telegram fell year by year. Then a new steamship began bringing letters every day
+        explanation: Telegrams fell in price, and letters came daily instead of weekly. A larger bird house was built, but
           lack of space is not given as a cause.
       - id: q9
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 4
-        prompt: How did Marrow probably feel about the price of her first ice?
+        prompt: How did Marrow probably feel about the number of messages in the first week?
         options:
           - Ashamed
-          - Angry
+          - Bored
           - Surprised
           - Disappointed
         answer: C
         error_type: unsupported_inference
-        evidence: She expected to earn very little from them. In fact, the ice sold for more than the wood
-        explanation: She expected very little and received a lot, so she was probably surprised. A high price would not
-          disappoint her.
+        evidence: she expected two or three a month. In the first week alone, she was given ninety.
+        explanation: She expected very few and received ninety, so she was probably surprised. She would be disappointed
+          only by a low number.
       - id: q10
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 5
-        prompt: What does the behaviour of traders from other lakes suggest?
+        prompt: What does the behaviour of the wool traders suggest?
         options:
-          - They had bought their carts in Halvard.
-          - Orrin ice had a good reputation.
-          - Their ice was clearer than Orrin ice.
-          - Marrow paid them to advertise her ice.
+          - They wanted to start a service of their own.
+          - Safe delivery mattered more to them than price.
+          - They were selling less wool than before.
+          - They were close friends of Marrow's family.
         answer: B
         error_type: unsupported_inference
-        evidence: traders from other lakes were painting the word “Orrin” on their own carts, although they had never been
-          near the place
-        explanation: Sellers copy a name when buyers trust it. Nothing says that Marrow paid them or had any connection
-          with them.
+        evidence: charged half as much, but its birds often got lost. The traders tried it for a month and then all went
+          back to Marrow.
+        explanation: They chose to pay twice as much for birds that did not get lost. Nothing says that they went back out
+          of friendship.
   - id: diagnostic-reading-2
     title: Behind the gallery walls
     time_limit_seconds: 720
@@ -297,7 +297,7 @@ groups:
         options:
           - Scientists should decide what is kept.
           - Museums were more careless in the past.
-          - Future usefulness is hard to predict.
+          - An object's future usefulness is hard to predict.
           - The skins had already begun to decay.
         answer: C
         error_type: unsupported_inference

@@ -117,7 +117,7 @@ groups:
         prompt: What does paragraph D suggest about Dr Reyes?
         options:
           - She is afraid of flying.
-          - She likes her present job.
+          - She is happy in her present job.
           - She is worried about money.
           - She wants to live in a city.
         answer: B
@@ -247,7 +247,7 @@ groups:
           - Towns spend too much on treating roads.
           - Experts seldom test their own predictions.
           - Instinct is a poor guide to winter weather.
-          - Admitting uncertainty can preserve trust.
+          - Admitting uncertainty can help to preserve trust.
         answer: D
         error_type: detail_vs_main_idea
         evidence: went on consulting the forecast after it had let them down

@@ -117,7 +117,7 @@ groups:
         difficulty_band: 5.5
         prompt: What does Rosa Lind's second letter suggest?
         options:
-          - She has changed her opinion.
+          - She has changed her view of the plan.
           - She wants a longer festival.
           - She is still afraid of burglars.
           - She thinks the council ignored her.
@@ -233,7 +233,7 @@ groups:
           - To illustrate Crewe's humble background
           - To suggest that the diary is a forgery
           - To show that Crewe was careful with money
-          - To cast doubt on the chestnut story
+          - To cast doubt on the story about the chestnuts
         answer: D
         error_type: unsupported_inference
         evidence: It appears nowhere, however, in the eleven volumes of Crewe's diary, which find room for the price of

@@ -19,9 +19,10 @@ groups:
       - The first reef was built near the mouth of the river, because it was easy to reach. That winter, floods carried
         down so much mud that the reef was buried, and nearly all the oysters died. The team built the next one on the far
         side of the bay, although the boat journey took an hour longer. There, seven out of ten survived.
-      - Today the bay has about two million oysters. Nobody is allowed to catch them yet, but the water is clearer, and
-        divers have seen seahorses for the first time in living memory. Local fishermen used to call the project a waste
-        of money. Now several of them carry shells out to the reefs in their own boats, and they refuse to accept any payment.
+      - Today the bay has about two million oysters, living on six separate reefs. Nobody is allowed to catch them yet,
+        but the water is clearer, and divers have seen seahorses for the first time in living memory. Local fishermen used
+        to call the project a waste of money. Now several of them carry shells out to the reefs in their own boats, and
+        they refuse to accept any payment.
     option_lists:
       headings:
         title: List of headings
@@ -104,7 +105,7 @@ groups:
         options:
           - Wild oysters were still living there.
           - The water there was warmer.
-          - Less river mud would reach it.
+          - Less mud from the river would reach it.
           - Fewer fishing boats went there.
         answer: C
         error_type: unsupported_inference

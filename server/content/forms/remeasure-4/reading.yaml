@@ -90,11 +90,12 @@ groups:
         question_type: true_false_not_given
         criterion: reading_evaluating_statements
         difficulty_band: 5.5
-        prompt: The Lidden Gold is sweeter than the other apples Finch has found.
-        answer: Not Given
-        error_type: false_vs_not_given
-        evidence: His favourite, the Lidden Gold, was growing behind a petrol station.
-        explanation: It is his favourite, but we are not told why. The passage does not describe its taste.
+        prompt: Finch preserves old kinds of apple by planting their seeds.
+        answer: 'False'
+        error_type: keyword_match
+        evidence: An apple tree grown from a seed will not produce the same fruit as its parent. To save an old kind, Finch
+          must cut a small branch
+        explanation: He has to use a branch. Seeds are mentioned only to explain why they would not work.
       - id: q7
         question_type: single_choice
         criterion: reading_inference
@@ -234,7 +235,7 @@ groups:
           - Crews had been driving dangerously fast.
           - Other drivers rarely give way to ambulances.
           - The roads had become less crowded.
-          - Some journey times had been falsified.
+          - Some of the journey times had been falsified.
         answer: D
         error_type: unsupported_inference
         evidence: She found a remarkable number that had taken seven minutes and fifty-odd seconds, and almost none that
