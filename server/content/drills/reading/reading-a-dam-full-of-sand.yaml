@@ -16,7 +16,8 @@ passage:
   - The dam at the village of Kalemi shows how this water is collected. At the very bottom of the sand, close to the wall,
     the builders placed a stone filter, which keeps out dirt. From there, a pipe carries water through the wall to a tap
     on the downstream side. Farmers bring their goats here to drink. Further upstream, a narrow well goes down into the
-    sand. A hand pump on top of the well provides water for people's homes.
+    sand. A hand pump on top of the well provides water for people's homes. There is also a red post on the surface of the
+    sand, next to the wall. It shows the height of each flood.
   - The Kalemi dam was built in 2014. A charity paid for the cement and sent an engineer, but the villagers did the work
     themselves. They spent three months collecting stones before building could begin. The wall itself then took eighteen
     days to finish. It is thirty metres long and has needed only one small repair since it was completed.
@@ -72,15 +73,6 @@ items:
       a kind of insect.
   - id: q2
     question_type: diagram_labelling
-    difficulty_band: 4.5
-    prompt: Where is the bedrock?
-    option_list: positions
-    answer: E
-    error_type: direction_or_position
-    evidence: The wall must stand on bedrock, the solid layer that lies under the whole river bed.
-    explanation: Bedrock is the layer under everything else. The points at the bottom of the sand are still above it.
-  - id: q3
-    question_type: diagram_labelling
     difficulty_band: 5
     prompt: Where is the stone filter?
     option_list: positions
@@ -89,16 +81,16 @@ items:
     evidence: At the very bottom of the sand, close to the wall, the builders placed a stone filter
     explanation: The filter is both deep in the sand and near the wall. The bottom of the well is deep, but it is far from
       the wall.
-  - id: q4
+  - id: q3
     question_type: diagram_labelling
-    difficulty_band: 5
-    prompt: Where is the tap?
+    difficulty_band: 5.5
+    prompt: Where do animals drink?
     option_list: positions
     answer: C
     error_type: direction_or_position
-    evidence: a pipe carries water through the wall to a tap on the downstream side
-    explanation: The tap is at the downstream end of the pipe, outside the sand. The other end of the pipe is the filter.
-  - id: q5
+    evidence: a pipe carries water through the wall to a tap on the downstream side. Farmers bring their goats here to drink.
+    explanation: “Here” means the tap at the downstream end of the pipe. Water from the well is for people's homes.
+  - id: q4
     question_type: diagram_labelling
     difficulty_band: 5
     prompt: Where is the hand pump?
@@ -107,6 +99,15 @@ items:
     error_type: direction_or_position
     evidence: A hand pump on top of the well provides water for people's homes.
     explanation: The well is the narrow shaft upstream. The pump is on top of it, not at the bottom.
+  - id: q5
+    question_type: diagram_labelling
+    difficulty_band: 4.5
+    prompt: Where is the red post?
+    option_list: positions
+    answer: B
+    error_type: direction_or_position
+    evidence: There is also a red post on the surface of the sand, next to the wall.
+    explanation: “On the surface” means on top of the sand. The filter is next to the wall too, but it is at the bottom.
   - id: q6
     question_type: short_answer
     difficulty_band: 5.5
