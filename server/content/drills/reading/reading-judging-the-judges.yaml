@@ -83,14 +83,14 @@ items:
     difficulty_band: 7.5
     prompt: Which TWO conclusions do the events of 2004 support?
     options:
-      - The panel could reliably identify poor playing.
       - The panel grew stricter as the week went on.
-      - Chance played a large part among the better entrants.
+      - The panel could reliably identify poor playing.
       - Panel members favoured the pianists whose names they knew.
+      - Chance played a large part among the better entrants.
       - Some entrants improved between the hearings.
     answers:
-      - A
-      - C
+      - B
+      - D
     error_type: unsupported_inference
     evidence: The five or six weakest were rejected on both occasions. Of the remainder, about half of those accepted on
       one hearing were turned down on the other.

@@ -181,12 +181,12 @@ groups:
         prompt: Which TWO factors encouraged the development of grain dryers in the 1860s?
         options:
           - A fall in the price of fuel
-          - Prizes offered by the government
           - An affordable material
+          - Prizes offered by the government
           - Cooperation between rival inventors
           - The demands of transport firms
         answers:
-          - C
+          - B
           - E
         error_type: missed_paraphrase
         evidence: Cheap sheet steel had just become available; the railways had begun refusing damp grain
