@@ -15,10 +15,10 @@ script:
       text: Please look at your plan. We're at the entrance, at the bottom. In front of us is a long corridor, with rooms on both sides.
     - speaker: Librarian
       text: Let's start with the newspaper room. As you come in, it's the first room on your left, just across the corridor from the café.
-      spoken: Let's start with the newspaper room. As you come in, it's the first room on your left, just across the corridor from the caffay.
+      spoken: Let's start with the newspaper room. As you come in, it's the first room on your left, just across the corridor from the cafe.
     - speaker: Librarian
       text: Next, the computer room. Walk along the corridor, past the café. It's the next room on the same side, directly opposite the toilets.
-      spoken: Next, the computer room. Walk along the corridor, past the caffay. It's the next room on the same side, directly opposite the toilets.
+      spoken: Next, the computer room. Walk along the corridor, past the cafe. It's the next room on the same side, directly opposite the toilets.
     - speaker: Librarian
       text: Now, if you have young children, you'll want the story room. Go straight on, to the very end of the corridor. It's the big room right in front of you.
     - speaker: Librarian

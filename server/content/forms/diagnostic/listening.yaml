@@ -122,7 +122,7 @@ groups:
           text: Finally, a word about helping us. Most visitors offer to work with the animals, but there's a waiting list for that. What we're really short of is people who can get behind the wheel and take our vegetable boxes out to customers.
         - speaker: Guide
           text: The café was struggling for staff, though some students have now filled that gap, and school tours are led by our own teachers. But if you have a head for figures, our treasurer would be very glad of a hand.
-          spoken: The caffay was struggling for staff, though some students have now filled that gap, and school tours are led by our own teachers. But if you have a head for figures, our treasurer would be very glad of a hand.
+          spoken: The cafe was struggling for staff, though some students have now filled that gap, and school tours are led by our own teachers. But if you have a head for figures, our treasurer would be very glad of a hand.
     figure:
       kind: drawing
       title: Fernhill City Farm
