@@ -1,6 +1,9 @@
 """The four skills and their 16 criteria."""
 
 from enum import StrEnum
+from functools import cached_property
+
+CRITERIA_PER_SKILL = 4
 
 
 class Skill(StrEnum):
@@ -38,7 +41,7 @@ class Criterion(StrEnum):
     SPEAKING_GRAMMATICAL_RANGE_AND_ACCURACY = "speaking_grammatical_range_and_accuracy"
     SPEAKING_PRONUNCIATION = "speaking_pronunciation"
 
-    @property
+    @cached_property
     def skill(self) -> Skill:
         return Skill[self.name.partition("_")[0]]
 

@@ -1,0 +1,149 @@
+from datetime import datetime
+from enum import StrEnum
+from pathlib import Path
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from bandstep.clock import get_current_time
+from bandstep.database import CreationTime, UserForeignKey, UuidPrimaryKey
+from bandstep.extensions import Base
+from bandstep.schools.models import User
+from bandstep.scoring.bands import calculate_productive_band
+from bandstep.scoring.criteria import CRITERIA_PER_SKILL, BandSource, Criterion, Skill
+from bandstep.scoring.words import count_words
+from bandstep.storage import get_recording_directory
+
+
+class AttemptKind(StrEnum):
+    DRILL = "drill"
+    ASSESSMENT = "assessment"
+    SCHEDULED_ITEMS = "scheduled_items"
+
+
+class AttemptStatus(StrEnum):
+    """DRAFT exists only on the phone. SUBMITTED means that the AI is working on the attempt."""
+
+    DRAFT = "draft"
+    SUBMITTED = "submitted"
+    FEEDBACK_PENDING = "feedback_pending"
+    DONE = "done"
+
+
+class Recording(Base):
+    __tablename__ = "recordings"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserForeignKey] = mapped_column(index=True)
+    file_format: Mapped[str]
+    duration_seconds: Mapped[float]
+    created_at: Mapped[CreationTime]
+
+    @property
+    def path(self) -> Path:
+        return get_recording_directory(self.user_id) / f"{self.id}.{self.file_format}"
+
+
+class Rating(Base):
+    """The AI's or a mentor's rating of a productive attempt. bands maps criterion to band."""
+
+    __tablename__ = "ratings"
+
+    attempt_id: Mapped[UUID] = mapped_column(
+        ForeignKey("attempts.id", ondelete="CASCADE"), primary_key=True
+    )
+    source: Mapped[BandSource] = mapped_column(primary_key=True)
+    bands: Mapped[dict[str, Any]]
+    comment: Mapped[str]
+    annotations: Mapped[list[dict[str, Any]]]
+    transcript: Mapped[str | None]
+    rater_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    rated_at: Mapped[datetime]
+
+    rater: Mapped[User | None] = relationship(lazy="joined")
+
+    @property
+    def criterion_bands(self) -> dict[Criterion, float]:
+        """The rated criteria in definition order, which JSONB does not keep."""
+        return {
+            criterion: self.bands[criterion] for criterion in Criterion if criterion in self.bands
+        }
+
+    @property
+    def band(self) -> float | None:
+        """The skill band, if every criterion is rated."""
+        is_complete = len(self.bands) == CRITERIA_PER_SKILL
+        return calculate_productive_band(self.bands.values()) if is_complete else None
+
+
+class Attempt(Base):
+    """A keyed attempt has answers and a score. A productive attempt has text or a recording."""
+
+    __tablename__ = "attempts"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "drill_id", "created_at"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserForeignKey]
+    kind: Mapped[AttemptKind]
+    skill: Mapped[Skill]
+    # NULL unless kind is DRILL, so that answering scheduled items never counts as doing the drill.
+    drill_id: Mapped[str | None]
+    content_version: Mapped[str]
+    # Maps the id of every item that was asked to its values, which are empty if it was skipped.
+    answers: Mapped[dict[str, Any]]
+    score: Mapped[int | None]
+    max_score: Mapped[int | None]
+    error_types: Mapped[list[str]] = mapped_column(JSONB)
+    text: Mapped[str | None]
+    recording_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("recordings.id", ondelete="CASCADE"), index=True
+    )
+    rewrite_of_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("attempts.id", ondelete="SET NULL"), index=True
+    )
+    # Set while the AI is working. Once it passes, the attempt waits for a mentor.
+    ai_deadline_at: Mapped[datetime | None]
+    review_requested_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+
+    user: Mapped[User] = relationship()
+    recording: Mapped[Recording | None] = relationship()
+    rewrite_of: Mapped["Attempt | None"] = relationship(remote_side="Attempt.id")
+    ratings: Mapped[list[Rating]] = relationship(viewonly=True)
+
+    @property
+    def is_productive(self) -> bool:
+        return self.score is None
+
+    @property
+    def word_count(self) -> int | None:
+        return None if self.text is None else count_words(self.text)
+
+    @property
+    def rating(self) -> Rating | None:
+        """The rating that counts: a mentor's, else the AI's."""
+        return self.get_rating(BandSource.MENTOR) or self.get_rating(BandSource.AI)
+
+    @property
+    def recording_transcript(self) -> str | None:
+        ai_rating = self.get_rating(BandSource.AI)
+        return ai_rating.transcript if ai_rating else None
+
+    @property
+    def status(self) -> AttemptStatus:
+        if not self.is_productive or self.ratings:
+            return AttemptStatus.DONE
+        if self.ai_deadline_at and get_current_time() < self.ai_deadline_at:
+            return AttemptStatus.SUBMITTED
+        return AttemptStatus.FEEDBACK_PENDING
+
+    def get_rating(self, source: BandSource) -> Rating | None:
+        return next((rating for rating in self.ratings if rating.source is source), None)
