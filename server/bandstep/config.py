@@ -37,6 +37,7 @@ def load_config(environ: Mapping[str, str]) -> dict[str, Any]:
         },
         "STORAGE_DIRECTORY": Path(storage_directory).resolve(),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "RECORDING_MEDIA_TYPES": {"m4a": "audio/mp4"},
         "TRUSTED_PROXY_COUNT": read_integer(environ, "TRUSTED_PROXY_COUNT", default=0),
         "BCRYPT_ROUNDS": 12,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),

@@ -15,7 +15,10 @@ FAST_BCRYPT_ROUNDS = 4
 
 def create_dev_app(environ: Mapping[str, str], ai_client: AiClient | None) -> Flask:
     """Build the application for plain HTTP, and let the browser preview's origin call it."""
-    overrides = {"BCRYPT_ROUNDS": FAST_BCRYPT_ROUNDS, "SESSION_COOKIE_SECURE": False}
-    app = create_app(load_config(environ) | overrides, ai_client)
+    config = load_config(environ)
+    config |= {"BCRYPT_ROUNDS": FAST_BCRYPT_ROUNDS, "SESSION_COOKIE_SECURE": False}
+    # Browsers record webm.
+    config["RECORDING_MEDIA_TYPES"] |= {"webm": "audio/webm"}
+    app = create_app(config, ai_client)
     CORS(app, max_age=3600)
     return app
