@@ -1,0 +1,1 @@
+"""Editorial rules for a question bank that parses."""

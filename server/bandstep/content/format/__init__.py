@@ -1,0 +1,1 @@
+"""The question bank as immutable values: no files, no database."""
