@@ -96,9 +96,34 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_class_memberships_user_id"), "class_memberships", ["user_id"], unique=False
     )
+    op.create_table(
+        "consent_changes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("writing_ai", "speaking_ai", name="consentkind", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("granted", sa.Boolean(), nullable=False),
+        sa.Column("text_version", sa.Text(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_consent_changes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_consent_changes")),
+    )
+    op.create_index(
+        op.f("ix_consent_changes_user_id_kind_id"),
+        "consent_changes",
+        ["user_id", "kind", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_consent_changes_user_id_kind_id"), table_name="consent_changes")
+    op.drop_table("consent_changes")
     op.drop_index(op.f("ix_class_memberships_user_id"), table_name="class_memberships")
     op.drop_table("class_memberships")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
