@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
@@ -8,12 +9,17 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from bandstep.attempts.groups import select_items
+from bandstep.attempts.marking import ErrorTypeCount, ItemResult, count_error_types, mark_items
 from bandstep.clock import get_current_time
+from bandstep.content.format.groups import ItemGroup
+from bandstep.content.models import ContentVersionForeignKey
+from bandstep.content.service import get_content
 from bandstep.database import CreationTime, UserForeignKey, UuidPrimaryKey
 from bandstep.extensions import Base
 from bandstep.schools.models import User
-from bandstep.scoring.bands import calculate_productive_band
-from bandstep.scoring.criteria import CRITERIA_PER_SKILL, BandSource, Criterion, Skill
+from bandstep.scoring.bands import calculate_rated_band
+from bandstep.scoring.criteria import BandSource, Criterion, Skill
 from bandstep.scoring.words import count_words
 from bandstep.storage import get_recording_directory
 
@@ -33,6 +39,24 @@ class AttemptStatus(StrEnum):
     DONE = "done"
 
 
+@dataclass(frozen=True)
+class Annotation:
+    """A comment on the essay from start to end, in UTF-16 code units, or at audio_seconds."""
+
+    criterion: Criterion
+    comment: str
+    suggestion: str | None = None
+    start: int | None = None
+    end: int | None = None
+    audio_seconds: float | None = None
+
+
+@dataclass(frozen=True)
+class CriterionBand:
+    criterion: Criterion
+    band: float
+
+
 class Recording(Base):
     __tablename__ = "recordings"
 
@@ -45,6 +69,10 @@ class Recording(Base):
     @property
     def path(self) -> Path:
         return get_recording_directory(self.user_id) / f"{self.id}.{self.file_format}"
+
+    @property
+    def audio_uri(self) -> str:
+        return f"/recordings/{self.id}/audio"
 
 
 class Rating(Base):
@@ -75,10 +103,19 @@ class Rating(Base):
         }
 
     @property
+    def criterion_band_list(self) -> list[CriterionBand]:
+        return [CriterionBand(criterion, band) for criterion, band in self.criterion_bands.items()]
+
+    @property
+    def annotation_list(self) -> list[Annotation]:
+        return [
+            Annotation(**stored | {"criterion": Criterion(stored["criterion"])})
+            for stored in self.annotations
+        ]
+
+    @property
     def band(self) -> float | None:
-        """The skill band, if every criterion is rated."""
-        is_complete = len(self.bands) == CRITERIA_PER_SKILL
-        return calculate_productive_band(self.bands.values()) if is_complete else None
+        return calculate_rated_band(self.bands.values())
 
 
 class Attempt(Base):
@@ -95,8 +132,9 @@ class Attempt(Base):
     kind: Mapped[AttemptKind]
     skill: Mapped[Skill]
     # NULL unless kind is DRILL, so that answering scheduled items never counts as doing the drill.
-    drill_id: Mapped[str | None]
-    content_version: Mapped[str]
+    drill_id: Mapped[str | None] = mapped_column(ForeignKey("drills.id"))
+    version_id: Mapped[ContentVersionForeignKey]
+    group_id: Mapped[str]
     # Maps the id of every item that was asked to its values, which are empty if it was skipped.
     answers: Mapped[dict[str, Any]]
     score: Mapped[int | None]
@@ -124,18 +162,37 @@ class Attempt(Base):
         return self.score is None
 
     @property
+    def group(self) -> ItemGroup:
+        """The item group in the version that was answered, with only the items that were asked."""
+        group = get_content(self.version_id).groups_by_id[self.group_id]
+        if self.kind is not AttemptKind.SCHEDULED_ITEMS:
+            return group
+        return select_items(group, self.answers)
+
+    @property
+    def item_results(self) -> list[ItemResult]:
+        return mark_items(self.group.keyed_items, self.answers)
+
+    @property
+    def error_type_counts(self) -> list[ErrorTypeCount]:
+        return count_error_types(self.error_types)
+
+    @property
     def word_count(self) -> int | None:
         return None if self.text is None else count_words(self.text)
 
     @property
     def rating(self) -> Rating | None:
         """The rating that counts: a mentor's, else the AI's."""
-        return self.get_rating(BandSource.MENTOR) or self.get_rating(BandSource.AI)
+        return self.get_rating(BandSource.MENTOR) or self.ai_rating
+
+    @property
+    def ai_rating(self) -> Rating | None:
+        return self.get_rating(BandSource.AI)
 
     @property
     def recording_transcript(self) -> str | None:
-        ai_rating = self.get_rating(BandSource.AI)
-        return ai_rating.transcript if ai_rating else None
+        return self.ai_rating.transcript if self.ai_rating else None
 
     @property
     def status(self) -> AttemptStatus:

@@ -1,30 +1,18 @@
 """Saves the AI's and mentors' ratings."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import asdict
 
 from blinker import Signal
 from sqlalchemy.dialects.postgresql import insert
 
-from bandstep.attempts.models import Attempt, Rating
+from bandstep.attempts.models import Annotation, Attempt, Rating
 from bandstep.clock import get_current_time
 from bandstep.extensions import db
 from bandstep.schools.models import User
 from bandstep.scoring.criteria import BandSource, Criterion
 
 rating_saved = Signal("Sent with the attempt, inside the transaction that saves its rating.")
-
-
-@dataclass(frozen=True)
-class Annotation:
-    """A comment on the essay from start to end, in UTF-16 code units, or at audio_seconds."""
-
-    criterion: Criterion
-    comment: str
-    suggestion: str | None = None
-    start: int | None = None
-    end: int | None = None
-    audio_seconds: float | None = None
 
 
 def save_rating(

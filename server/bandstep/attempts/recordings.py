@@ -2,6 +2,7 @@
 
 import os
 import shutil
+from http import HTTPStatus
 from pathlib import Path
 from typing import IO
 from uuid import UUID
@@ -13,7 +14,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bandstep.attempts.audio_probe import AudioProbe, probe_audio
 from bandstep.attempts.models import Recording
-from bandstep.errors import InvalidFieldError, NotFoundError
+from bandstep.errors import ApiError, InvalidFieldError, NotFoundError
 from bandstep.extensions import db
 from bandstep.schools.access import build_visible_student_filter
 from bandstep.schools.models import User
@@ -21,6 +22,13 @@ from bandstep.schools.models import User
 MAX_RECORDING_BYTES = 10 * 1024 * 1024
 MAX_RECORDING_SECONDS = 180
 RECORDING_TOLERANCE_SECONDS = 2
+
+
+class RecordingTooLargeError(ApiError):
+    def __init__(self) -> None:
+        message = f"file exceeds {MAX_RECORDING_BYTES} bytes."
+        status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+        super().__init__(status, "recording_too_large", message, {"file": [message]})
 
 
 def store_recording(student: User, recording_id: UUID, stream: IO[bytes]) -> Recording:
@@ -57,7 +65,10 @@ def get_visible_recording(viewer: User, recording_id: UUID) -> Recording:
 
 
 def _validate_audio(stream: IO[bytes]) -> AudioProbe:
-    if not stream.read(1):
+    byte_count = stream.seek(0, os.SEEK_END)
+    if byte_count > MAX_RECORDING_BYTES:
+        raise RecordingTooLargeError
+    if byte_count == 0:
         raise InvalidFieldError("file", "recording_empty", "file has no bytes.")
     stream.seek(0)
     file_formats = list(current_app.config["RECORDING_MEDIA_TYPES"])

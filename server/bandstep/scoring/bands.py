@@ -1,9 +1,11 @@
 """The band model: a posterior over bands from marked responses, and band arithmetic."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from math import exp, floor, prod, sqrt
 from statistics import NormalDist, fmean
+
+from bandstep.scoring.criteria import CRITERIA_PER_SKILL
 
 MIN_BAND = 1.0
 MAX_BAND = 9.0
@@ -64,6 +66,12 @@ def calculate_overall_band(skill_bands: Iterable[float]) -> float:
 def calculate_productive_band(criterion_bands: Iterable[float]) -> float:
     """Return a Writing or Speaking band: the mean of criterion_bands rounded down to 0.5."""
     return floor(fmean(criterion_bands) * 2) / 2
+
+
+def calculate_rated_band(criterion_bands: Collection[float]) -> float | None:
+    """Return a rating's skill band, or None unless criterion_bands has all four criteria."""
+    is_complete = len(criterion_bands) == CRITERIA_PER_SKILL
+    return calculate_productive_band(criterion_bands) if is_complete else None
 
 
 def calculate_next_band(band: float) -> float:
