@@ -1,0 +1,1 @@
+"""Tables of common learner errors. A rule matches only where the wording is almost surely wrong."""
