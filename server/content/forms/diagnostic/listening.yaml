@@ -1,7 +1,7 @@
 groups:
   - id: diagnostic-listening-1
     title: Hiring a village hall
-    time_limit_seconds: 230
+    time_limit_seconds: 220
     introduction: You will hear a man phoning to book a room for a family party.
     script:
       part: 1
@@ -100,7 +100,7 @@ groups:
         explanation: “Second” introduces the heating. The chairs come first, and the door comes last, after “finally”.
   - id: diagnostic-listening-2
     title: A visit to Fernhill Farm
-    time_limit_seconds: 230
+    time_limit_seconds: 220
     introduction: You will hear a guide welcoming visitors to a city farm.
     script:
       part: 2
@@ -321,7 +321,7 @@ groups:
         explanation: The option Callum wanted to avoid was a handout. There is no time to test the class, and they have no permission to show the film.
   - id: diagnostic-listening-4
     title: The natural ice trade
-    time_limit_seconds: 230
+    time_limit_seconds: 220
     introduction: You will hear part of a history lecture about the trade in natural ice.
     script:
       part: 4

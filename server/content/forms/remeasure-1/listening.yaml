@@ -1,7 +1,7 @@
 groups:
   - id: remeasure-1-listening-1
     title: Renting a vegetable plot
-    time_limit_seconds: 240
+    time_limit_seconds: 230
     introduction: You will hear a man asking about renting a plot in a community garden.
     script:
       part: 1
@@ -144,7 +144,7 @@ groups:
         explanation: The key is mentioned first, but “before we hand that over” puts the video ahead of it.
   - id: remeasure-1-listening-2
     title: How desert ants find their way
-    time_limit_seconds: 280
+    time_limit_seconds: 260
     introduction: You will hear part of a lecture on animal navigation.
     script:
       part: 4

@@ -1,7 +1,7 @@
 groups:
   - id: remeasure-2-listening-1
     title: Helping at a fun run
-    time_limit_seconds: 230
+    time_limit_seconds: 220
     introduction: You will hear an organiser talking to volunteers before a race in a park.
     script:
       part: 2

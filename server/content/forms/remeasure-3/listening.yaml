@@ -140,7 +140,7 @@ groups:
         explanation: Training is mentioned first, but “in between” puts breakfast before it. The tour is on the second day.
   - id: remeasure-3-listening-2
     title: The psychology of queuing
-    time_limit_seconds: 250
+    time_limit_seconds: 240
     introduction: You will hear part of a management lecture about how customers experience waiting.
     script:
       part: 4

@@ -1,7 +1,7 @@
 groups:
   - id: remeasure-4-listening-1
     title: On board the island ferry
-    time_limit_seconds: 230
+    time_limit_seconds: 220
     introduction: You will hear an announcement for passengers on a ferry.
     script:
       part: 2
@@ -151,7 +151,7 @@ groups:
         explanation: He spells it A-R-D-W-E-Y. It ends in “-ey”, not “-ay”.
   - id: remeasure-4-listening-2
     title: Designing a chair for older people
-    time_limit_seconds: 260
+    time_limit_seconds: 240
     introduction: You will hear two design students, Rosa and Daniel, reviewing a chair that they have built.
     script:
       part: 3
