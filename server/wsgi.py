@@ -3,6 +3,7 @@
 import os
 import sys
 
+from bandstep.ai.settings import build_ai_client
 from bandstep.app import create_app
 from bandstep.config import ConfigurationError, load_config
 from bandstep.database import check_database_connection
@@ -11,7 +12,7 @@ from bandstep.health import check_redis_connection
 try:
     config = load_config(os.environ)
     check_database_connection(config["SQLALCHEMY_DATABASE_URI"])
-    app = create_app(config, ai_client=None)
+    app = create_app(config, build_ai_client(os.environ))
 except ConfigurationError as error:
     sys.exit(str(error))
 
