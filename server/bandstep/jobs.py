@@ -12,6 +12,8 @@ from bandstep.database import run_after_commit
 
 logger = logging.getLogger(__name__)
 
+LOWEST_PRIORITY = 9
+
 
 def init_celery(app: Flask, periodic_tasks: "dict[Task[Any, Any], float]") -> None:
     """Create app.extensions["celery"]. periodic_tasks maps a task to its interval in seconds."""
@@ -46,8 +48,8 @@ def init_celery(app: Flask, periodic_tasks: "dict[Task[Any, Any], float]") -> No
     app.extensions["celery"] = celery_app
 
 
-def enqueue_job(task: "Task[Any, Any]", *arguments: str) -> None:
-    """Publish task after the next commit.
+def enqueue_job(task: "Task[Any, Any]", *arguments: str, priority: int = 0) -> None:
+    """Publish task after the next commit. Workers take priority 0 first and LOWEST_PRIORITY last.
 
     A Redis failure is logged and not raised: the work is recorded in PostgreSQL, and the feature's
     periodic recovery job enqueues it again.
@@ -55,7 +57,7 @@ def enqueue_job(task: "Task[Any, Any]", *arguments: str) -> None:
 
     def publish_task() -> None:
         try:
-            task.delay(*arguments)
+            task.apply_async(arguments, priority=priority)
         except OperationalError as error:
             logger.warning("Cannot enqueue %s: %s", task.name, error)
 

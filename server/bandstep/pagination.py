@@ -18,6 +18,12 @@ from bandstep.schemas import ApiSchema, TextField
 ItemT = TypeVar("ItemT")
 
 
+class InvalidCursorError(InvalidFieldError):
+    def __init__(self) -> None:
+        message = "cursor is not the nextCursor of an earlier page."
+        super().__init__("cursor", "validation_failed", message)
+
+
 @dataclass(frozen=True)
 class Page(Generic[ItemT]):
     items: Sequence[ItemT]
@@ -44,22 +50,27 @@ def fetch_page(
 ) -> Page[ItemT]:
     """Return up to limit rows of statement that follow cursor, by descending time_column."""
     if cursor:
-        statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(cursor))
+        statement = statement.where(tuple_(time_column, id_column) < decode_cursor(cursor))
     statement = statement.order_by(time_column.desc(), id_column.desc()).limit(limit + 1)
     rows = db.session.scalars(statement).all()
     if len(rows) <= limit:
         return Page(rows, None)
     last_row = rows[limit - 1]
-    position = (
-        f"{getattr(last_row, time_column.key).isoformat()} {getattr(last_row, id_column.key)}"
+    next_cursor = encode_cursor(
+        getattr(last_row, time_column.key), getattr(last_row, id_column.key)
     )
-    return Page(rows[:limit], urlsafe_b64encode(position.encode()).decode())
+    return Page(rows[:limit], next_cursor)
 
 
-def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+def encode_cursor(timestamp: datetime, row_id: UUID) -> str:
+    """Return the opaque cursor of a row."""
+    return urlsafe_b64encode(f"{timestamp.isoformat()} {row_id}".encode()).decode()
+
+
+def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+    """Return the arguments of encode_cursor, or raise InvalidCursorError."""
     try:
         timestamp, row_id = urlsafe_b64decode(cursor).decode().split(" ")
         return datetime.fromisoformat(timestamp).astimezone(UTC), UUID(row_id)
     except (OverflowError, ValueError) as error:
-        message = "cursor is not the nextCursor of an earlier page."
-        raise InvalidFieldError("cursor", "validation_failed", message) from error
+        raise InvalidCursorError from error
