@@ -2,13 +2,23 @@
 
 import sqlalchemy as sa
 from alembic import op
-
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
+    op.create_table(
+        "content_versions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("is_form", sa.Boolean(), nullable=False),
+        sa.Column(
+            "document", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_versions")),
+    )
     op.create_table(
         "schools",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -17,6 +27,21 @@ def upgrade() -> None:
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
         sa.UniqueConstraint("code", name=op.f("uq_schools_code")),
+    )
+    op.create_table(
+        "assessment_forms",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("version_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("diagnostic", "remeasure", name="assessmentkind", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["version_id"], ["content_versions.id"], name=op.f("fk_assessment_forms_version_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessment_forms")),
     )
     op.create_table(
         "classes",
@@ -28,6 +53,107 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_classes")),
         sa.UniqueConstraint("school_id", "name", name=op.f("uq_classes_school_id_name")),
+    )
+    op.create_table(
+        "courses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=True),
+        sa.Column("slug", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "skill",
+            sa.Enum("L", "R", "W", "S", name="skill", native_enum=False, length=64),
+            nullable=True,
+        ),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(school_id IS NULL) <> (slug IS NULL)", name=op.f("ck_courses_school_or_slug")
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_courses_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+        sa.UniqueConstraint("slug", name=op.f("uq_courses_slug")),
+    )
+    op.create_index(op.f("ix_courses_school_id"), "courses", ["school_id"], unique=False)
+    op.create_table(
+        "drills",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("version_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column(
+            "skill",
+            sa.Enum("L", "R", "W", "S", name="skill", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "criterion",
+            sa.Enum(
+                "listening_detail_and_spelling",
+                "listening_paraphrase",
+                "listening_distractors",
+                "listening_following_structure",
+                "reading_main_ideas",
+                "reading_locating_information",
+                "reading_evaluating_statements",
+                "reading_inference",
+                "writing_task_achievement",
+                "writing_coherence_and_cohesion",
+                "writing_lexical_resource",
+                "writing_grammatical_range_and_accuracy",
+                "speaking_fluency_and_coherence",
+                "speaking_lexical_resource",
+                "speaking_grammatical_range_and_accuracy",
+                "speaking_pronunciation",
+                name="criterion",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("band", sa.Double(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.Column("is_productive", sa.Boolean(), nullable=False),
+        sa.Column(
+            "question_type",
+            sa.Enum(
+                "single_choice",
+                "true_false_not_given",
+                "yes_no_not_given",
+                "multiple_choice",
+                "matching_headings",
+                "matching_features",
+                "matching_information",
+                "sentence_endings",
+                "map_labelling",
+                "diagram_labelling",
+                "form_completion",
+                "note_completion",
+                "table_completion",
+                "flow_chart_completion",
+                "summary_completion",
+                "sentence_completion",
+                "short_answer",
+                "writing_task_1",
+                "writing_task_2",
+                "writing_paragraph",
+                "speaking_part_1",
+                "speaking_part_2",
+                "speaking_part_3",
+                name="questiontype",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("download_byte_size", sa.Integer(), nullable=False),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["version_id"], ["content_versions.id"], name=op.f("fk_drills_version_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drills")),
     )
     op.create_table(
         "users",
@@ -66,6 +192,39 @@ def upgrade() -> None:
         sa.UniqueConstraint("school_id", "username", name=op.f("uq_users_school_id_username")),
     )
     op.create_index(op.f("ix_users_mentor_id"), "users", ["mentor_id"], unique=False)
+    op.create_table(
+        "assessments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("form_id", sa.Text(), nullable=False),
+        sa.Column("version_id", sa.Text(), nullable=False),
+        sa.Column("skills", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_form_repeated", sa.Boolean(), nullable=False),
+        sa.Column("target_band", sa.Double(), nullable=False),
+        sa.Column("overall_band", sa.Double(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["form_id"], ["assessment_forms.id"], name=op.f("fk_assessments_form_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_assessments_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["version_id"], ["content_versions.id"], name=op.f("fk_assessments_version_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessments")),
+        sa.UniqueConstraint("user_id", "number", name=op.f("uq_assessments_user_id_number")),
+    )
+    op.create_index(
+        op.f("ix_assessments_user_id"),
+        "assessments",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("submitted_at IS NULL"),
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -119,16 +278,477 @@ def upgrade() -> None:
         ["user_id", "kind", "id"],
         unique=False,
     )
+    op.create_table(
+        "lessons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=True),
+        sa.Column("slug", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "criterion",
+            sa.Enum(
+                "listening_detail_and_spelling",
+                "listening_paraphrase",
+                "listening_distractors",
+                "listening_following_structure",
+                "reading_main_ideas",
+                "reading_locating_information",
+                "reading_evaluating_statements",
+                "reading_inference",
+                "writing_task_achievement",
+                "writing_coherence_and_cohesion",
+                "writing_lexical_resource",
+                "writing_grammatical_range_and_accuracy",
+                "speaking_fluency_and_coherence",
+                "speaking_lexical_resource",
+                "speaking_grammatical_range_and_accuracy",
+                "speaking_pronunciation",
+                name="criterion",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("drill_id", sa.Text(), nullable=True),
+        sa.Column(
+            "serialized_blocks",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(school_id IS NULL) <> (slug IS NULL)", name=op.f("ck_lessons_school_or_slug")
+        ),
+        sa.ForeignKeyConstraint(["drill_id"], ["drills.id"], name=op.f("fk_lessons_drill_id")),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_lessons_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
+        sa.UniqueConstraint("slug", name=op.f("uq_lessons_slug")),
+    )
+    op.create_index(op.f("ix_lessons_school_id"), "lessons", ["school_id"], unique=False)
+    op.create_table(
+        "recordings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("file_format", sa.Text(), nullable=False),
+        sa.Column("duration_seconds", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_recordings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recordings")),
+    )
+    op.create_index(op.f("ix_recordings_user_id"), "recordings", ["user_id"], unique=False)
+    op.create_table(
+        "reusable_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("mentor_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mentor_id"],
+            ["users.id"],
+            name=op.f("fk_reusable_comments_mentor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reusable_comments")),
+        sa.UniqueConstraint("mentor_id", "text", name=op.f("uq_reusable_comments_mentor_id_text")),
+    )
+    op.create_table(
+        "scheduled_items",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Text(), nullable=False),
+        sa.Column("version_id", sa.Text(), nullable=False),
+        sa.Column("interval_index", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_scheduled_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["version_id"], ["content_versions.id"], name=op.f("fk_scheduled_items_version_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "item_id", name=op.f("pk_scheduled_items")),
+    )
+    op.create_index(
+        op.f("ix_scheduled_items_user_id_due_at"),
+        "scheduled_items",
+        ["user_id", "due_at"],
+        unique=False,
+    )
+    op.create_table(
+        "attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "drill",
+                "assessment",
+                "scheduled_items",
+                name="attemptkind",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "skill",
+            sa.Enum("L", "R", "W", "S", name="skill", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("drill_id", sa.Text(), nullable=True),
+        sa.Column("assessment_id", sa.Uuid(), nullable=True),
+        sa.Column("version_id", sa.Text(), nullable=False),
+        sa.Column("group_id", sa.Text(), nullable=False),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.Column("max_score", sa.Integer(), nullable=True),
+        sa.Column("error_types", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("recording_id", sa.Uuid(), nullable=True),
+        sa.Column("rewrite_of_id", sa.Uuid(), nullable=True),
+        sa.Column("ai_deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("review_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_attempts_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["drill_id"], ["drills.id"], name=op.f("fk_attempts_drill_id")),
+        sa.ForeignKeyConstraint(
+            ["recording_id"],
+            ["recordings.id"],
+            name=op.f("fk_attempts_recording_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["rewrite_of_id"],
+            ["attempts.id"],
+            name=op.f("fk_attempts_rewrite_of_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["version_id"], ["content_versions.id"], name=op.f("fk_attempts_version_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
+        sa.UniqueConstraint("assessment_id", "skill", name=op.f("uq_attempts_assessment_id_skill")),
+    )
+    op.create_index(op.f("ix_attempts_recording_id"), "attempts", ["recording_id"], unique=False)
+    op.create_index(op.f("ix_attempts_rewrite_of_id"), "attempts", ["rewrite_of_id"], unique=False)
+    op.create_index(
+        op.f("ix_attempts_user_id_created_at_id"),
+        "attempts",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attempts_user_id_drill_id_created_at"),
+        "attempts",
+        ["user_id", "drill_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "course_lessons",
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_course_lessons_course_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"],
+            ["lessons.id"],
+            name=op.f("fk_course_lessons_lesson_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("course_id", "lesson_id", name=op.f("pk_course_lessons")),
+    )
+    op.create_index(
+        op.f("ix_course_lessons_lesson_id"), "course_lessons", ["lesson_id"], unique=False
+    )
+    op.create_table(
+        "group_runs",
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("interruption_seconds", sa.Integer(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("recording_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_group_runs_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recording_id"],
+            ["recordings.id"],
+            name=op.f("fk_group_runs_recording_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("assessment_id", "group_id", name=op.f("pk_group_runs")),
+    )
+    op.create_index(
+        op.f("ix_group_runs_recording_id"), "group_runs", ["recording_id"], unique=False
+    )
+    op.create_table(
+        "measurements",
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "skill",
+            sa.Enum("L", "R", "W", "S", name="skill", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "estimate", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("answered_ratio", sa.Double(), nullable=False),
+        sa.Column(
+            "cap_reason",
+            sa.Enum(
+                "missing_answer",
+                "short_essay",
+                "short_recording",
+                name="capreason",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("error_types", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_measurements_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("assessment_id", "skill", name=op.f("pk_measurements")),
+    )
+    op.create_table(
+        "missions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "skill",
+            sa.Enum("L", "R", "W", "S", name="skill", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("drill_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_missions_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_missions")),
+        sa.UniqueConstraint("assessment_id", "skill", name=op.f("uq_missions_assessment_id_skill")),
+    )
+    op.create_table(
+        "feedback_jobs",
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "step",
+            sa.Enum(
+                "analysis",
+                "transcription",
+                "rating",
+                name="feedbackstep",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("step_run_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "analysis", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("transcript", sa.Text(), nullable=True),
+        sa.Column("unrated_comment", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"],
+            ["attempts.id"],
+            name=op.f("fk_feedback_jobs_attempt_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("attempt_id", name=op.f("pk_feedback_jobs")),
+    )
+    op.create_index(
+        op.f("ix_feedback_jobs_due_at"),
+        "feedback_jobs",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("step IS NOT NULL"),
+    )
+    op.create_table(
+        "ratings",
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "answer_key",
+                "provisional",
+                "ai",
+                "mentor",
+                name="bandsource",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "bands", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column(
+            "annotations",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("transcript", sa.Text(), nullable=True),
+        sa.Column("rater_id", sa.Uuid(), nullable=True),
+        sa.Column("rated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"], ["attempts.id"], name=op.f("fk_ratings_attempt_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rater_id"], ["users.id"], name=op.f("fk_ratings_rater_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("attempt_id", "source", name=op.f("pk_ratings")),
+    )
+    op.create_index(
+        op.f("ix_ratings_rater_id_rated_at_attempt_id"),
+        "ratings",
+        ["rater_id", "rated_at", "attempt_id"],
+        unique=False,
+    )
+    op.create_table(
+        "review_drafts",
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("mentor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"],
+            ["attempts.id"],
+            name=op.f("fk_review_drafts_attempt_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["mentor_id"], ["users.id"], name=op.f("fk_review_drafts_mentor_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("attempt_id", "mentor_id", name=op.f("pk_review_drafts")),
+    )
+    op.create_index(
+        op.f("ix_review_drafts_mentor_id"), "review_drafts", ["mentor_id"], unique=False
+    )
+    op.create_table(
+        "review_queue_entries",
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "assessment",
+                "task",
+                "requested",
+                "practice",
+                name="reviewreason",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"],
+            ["attempts.id"],
+            name=op.f("fk_review_queue_entries_attempt_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["users.id"],
+            name=op.f("fk_review_queue_entries_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("attempt_id", name=op.f("pk_review_queue_entries")),
+    )
+    op.create_index(
+        op.f("ix_review_queue_entries_student_id"),
+        "review_queue_entries",
+        ["student_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_review_queue_entries_student_id"), table_name="review_queue_entries")
+    op.drop_table("review_queue_entries")
+    op.drop_index(op.f("ix_review_drafts_mentor_id"), table_name="review_drafts")
+    op.drop_table("review_drafts")
+    op.drop_index(op.f("ix_ratings_rater_id_rated_at_attempt_id"), table_name="ratings")
+    op.drop_table("ratings")
+    op.drop_index(
+        op.f("ix_feedback_jobs_due_at"),
+        table_name="feedback_jobs",
+        postgresql_where=sa.text("step IS NOT NULL"),
+    )
+    op.drop_table("feedback_jobs")
+    op.drop_table("missions")
+    op.drop_table("measurements")
+    op.drop_index(op.f("ix_group_runs_recording_id"), table_name="group_runs")
+    op.drop_table("group_runs")
+    op.drop_index(op.f("ix_course_lessons_lesson_id"), table_name="course_lessons")
+    op.drop_table("course_lessons")
+    op.drop_index(op.f("ix_attempts_user_id_drill_id_created_at"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_user_id_created_at_id"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_rewrite_of_id"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_recording_id"), table_name="attempts")
+    op.drop_table("attempts")
+    op.drop_index(op.f("ix_scheduled_items_user_id_due_at"), table_name="scheduled_items")
+    op.drop_table("scheduled_items")
+    op.drop_table("reusable_comments")
+    op.drop_index(op.f("ix_recordings_user_id"), table_name="recordings")
+    op.drop_table("recordings")
+    op.drop_index(op.f("ix_lessons_school_id"), table_name="lessons")
+    op.drop_table("lessons")
     op.drop_index(op.f("ix_consent_changes_user_id_kind_id"), table_name="consent_changes")
     op.drop_table("consent_changes")
     op.drop_index(op.f("ix_class_memberships_user_id"), table_name="class_memberships")
     op.drop_table("class_memberships")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(
+        op.f("ix_assessments_user_id"),
+        table_name="assessments",
+        postgresql_where=sa.text("submitted_at IS NULL"),
+    )
+    op.drop_table("assessments")
     op.drop_index(op.f("ix_users_mentor_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("drills")
+    op.drop_index(op.f("ix_courses_school_id"), table_name="courses")
+    op.drop_table("courses")
     op.drop_table("classes")
+    op.drop_table("assessment_forms")
     op.drop_table("schools")
+    op.drop_table("content_versions")
