@@ -70,20 +70,20 @@ def _read_yaml(path: Path) -> object:
         raise ValidationError(f"{error.strerror}.") from error
     except yaml.MarkedYAMLError as error:
         location = f"line {error.problem_mark.line + 1}" if error.problem_mark else SCHEMA
-        raise ValidationError(f"Invalid YAML: {error.problem}.", location) from error
+        raise ValidationError({location: [f"Invalid YAML: {error.problem}."]}) from error
     except yaml.reader.ReaderError as error:
         raise ValidationError(f"Not UTF-8 text at byte {error.position}.") from error
 
 
 def _attach_audio(content_directory: Path, group: Document) -> None:
     if "audio" in group:
-        raise ValidationError("Unknown field. Use `flask content import-audio`.", "audio")
+        raise ValidationError({"audio": ["Unknown field. Use `flask content import-audio`."]})
     if "script" not in group:
         return
     # Parsing the whole group reports an invalid id or script.
     with suppress(ValidationError):
-        audio_path = get_audio_path(content_directory, IdField().deserialize(group.get("id", "")))
+        group_id = str(IdField().deserialize(group.get("id")))
         script = _SCRIPT_SCHEMA.load(group["script"])
-        audio = read_audio_metadata(audio_path)
+        audio = read_audio_metadata(get_audio_path(content_directory, group_id))
         if audio and audio.script_hash == script.hash and len(audio.clips) == len(script.lines):
             group["audio"] = asdict(audio)

@@ -60,7 +60,7 @@ class _BankReader:
             try:
                 documents[path] = read_document(self.directory, path)
             except ValidationError as error:
-                self._add_problems(path, error.normalized_messages())
+                self._add_problems(path, error.messages)
         return documents
 
     def _parse_files(self, pattern: str, parse: Callable[[Document], Value]) -> dict[str, Value]:
@@ -69,7 +69,7 @@ class _BankReader:
             try:
                 values[path] = parse(document)
             except ValidationError as error:
-                self._add_problems(path, error.normalized_messages(), document)
+                self._add_problems(path, error.messages, document)
         return values
 
     def _parse_drill(self, document: Document) -> DrillContent:
@@ -88,8 +88,9 @@ class _BankReader:
         try:
             return parse_form(document, self._register_version(document))
         except ValidationError as error:
-            for skill, messages in error.normalized_messages().items():
-                self._add_problems(paths[skill], messages, documents[paths[skill]])
+            for skill, messages in error.messages_dict.items():
+                path = paths[Skill(skill)]
+                self._add_problems(path, messages, documents[path])
             return None
 
     def _register_version(self, document: Document) -> str:

@@ -4,12 +4,14 @@ from flask import Response, send_from_directory
 
 from bandstep.api import ApiBlueprint
 from bandstep.auth.guards import require_user
+from bandstep.content import commands
 from bandstep.schools.models import User
 from bandstep.storage import get_content_audio_directory
 
 AUDIO_MEDIA_TYPE = "audio/mp4"
 
 blueprint = ApiBlueprint("content", __name__)
+blueprint.cli = commands.cli
 
 
 @blueprint.get("/content/audio/<slug:file_name>")

@@ -13,6 +13,7 @@ def check_integrity(bank: QuestionBank) -> Iterator[Problem]:
         yield Problem(f"forms/{DIAGNOSTIC_FORM_ID}", "", "The diagnostic form is missing.")
     yield from _check_unique_ids(_iterate_ids(bank))
     yield from _check_references(bank)
+    yield from _check_audio(bank)
 
 
 def _iterate_ids(bank: QuestionBank) -> Iterator[tuple[str, str]]:
@@ -41,3 +42,10 @@ def _check_references(bank: QuestionBank) -> Iterator[Problem]:
         for slug in course.lesson_slugs:
             if slug not in lesson_slugs:
                 yield Problem(path, "lessons", f"No lesson has the id {slug!r}.")
+
+
+def _check_audio(bank: QuestionBank) -> Iterator[Problem]:
+    for path, group in bank.iterate_groups():
+        if group.script and not group.audio:
+            cause = "The audio is missing or out of date. Run `flask content render-audio`."
+            yield Problem(path, group.id, cause)

@@ -159,7 +159,8 @@ def number_blanks(figure: Figure, numbers_by_item_id: Mapping[str, int]) -> Figu
 
     def format_blank(match: re.Match[str]) -> str:
         if match[1] not in numbers_by_item_id:
-            raise ValidationError(f"The blank {match[0]} names no item of this group.", "figure")
+            message = f"The blank {match[0]} names no item of this group."
+            raise ValidationError({"figure": [message]})
         return f"{{{numbers_by_item_id[match[1]]}}}"
 
     def replace_blanks(texts: tuple[str, ...]) -> tuple[str, ...]:
