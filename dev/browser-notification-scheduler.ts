@@ -1,0 +1,3 @@
+import type { NotificationScheduler } from '@/lib/adapters/notification-scheduler';
+
+export const browserNotificationScheduler: NotificationScheduler = {};

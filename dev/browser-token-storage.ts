@@ -1,0 +1,9 @@
+import type { TokenStorage } from '@/lib/adapters/token-storage';
+
+const STORAGE_KEY = 'preview:tokens';
+
+export const browserTokenStorage: TokenStorage = {
+  readTokens: async () => JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null'),
+  writeTokens: async (tokens) => localStorage.setItem(STORAGE_KEY, JSON.stringify(tokens)),
+  deleteTokens: async () => localStorage.removeItem(STORAGE_KEY),
+};

@@ -1,0 +1,29 @@
+// The browser preview: the phone app with browser stand-ins for the device adapters.
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createServices } from '@/services/create-services';
+
+import { browserFileStorage } from './browser-file-storage';
+import { browserNotificationScheduler } from './browser-notification-scheduler';
+import { browserTokenStorage } from './browser-token-storage';
+
+declare global {
+  /** Set by the end-to-end tests, which run their own server. */
+  var previewApiUrl: string | undefined;
+}
+
+const services = createServices({
+  apiUrl: globalThis.previewApiUrl ?? `http://${location.hostname}:8000`,
+  tokenStorage: browserTokenStorage,
+  fileStorage: browserFileStorage,
+  notificationScheduler: browserNotificationScheduler,
+});
+
+// The browser selects Chinese, Japanese or Korean glyphs by the document's language.
+services.preferences.subscribe(({ language }) => {
+  document.documentElement.lang = language;
+});
+
+registerRootComponent(() => createElement(App, { services }));

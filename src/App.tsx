@@ -1,0 +1,46 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { I18nProvider } from '@/contexts/I18nContext';
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { RecoveryScreen } from '@/screens/account/RecoveryScreen';
+import type { Services } from '@/services/create-services';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }) {
+  const { appearance, language } = useStore(services.preferences);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <ThemeProvider appearance={appearance}>
+              <I18nProvider language={language}>
+                <ThemedStatusBar />
+                <ErrorBoundary
+                  FallbackComponent={RecoveryScreen}
+                  onError={() => SplashScreen.hide()}
+                >
+                  <RootNavigator />
+                </ErrorBoundary>
+              </I18nProvider>
+            </ThemeProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function ThemedStatusBar() {
+  return <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />;
+}

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { CardList } from './Card';
+
+/** A pulsing block. style gives it the size and shape of the content that is loading. */
+export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
+  const { tw } = useTheme();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+  }, [opacity]);
+
+  return <Animated.View style={[tw`rounded-2xl bg-track`, style, pulseStyle]} />;
+}
+
+export function ListSkeleton({ rowCount }: { rowCount: number }) {
+  const { tw } = useTheme();
+  return (
+    <CardList>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={tw`flex-row items-center gap-3 py-3`}>
+          <Skeleton style={tw`size-11 rounded-xl`} />
+          <View style={tw`flex-1 gap-2`}>
+            <Skeleton style={tw`h-4 w-3/4`} />
+            <Skeleton style={tw`h-3 w-2/5`} />
+          </View>
+        </View>
+      ))}
+    </CardList>
+  );
+}

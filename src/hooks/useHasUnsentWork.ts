@@ -1,0 +1,3 @@
+export function useHasUnsentWork(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+export type NotificationScheduler = object;
+
+export const expoNotificationScheduler: NotificationScheduler = {};

@@ -1,0 +1,17 @@
+export { default as account } from './account.json';
+export { default as assessment } from './assessment.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as consents } from './consents.json';
+export { default as drills } from './drills.json';
+export { default as feedback } from './feedback.json';
+export { default as home } from './home.json';
+export { default as learning } from './learning.json';
+export { default as mentees } from './mentees.json';
+export { default as missions } from './missions.json';
+export { default as notifications } from './notifications.json';
+export { default as offline } from './offline.json';
+export { default as player } from './player.json';
+export { default as report } from './report.json';
+export { default as reviews } from './reviews.json';
+export { default as tasks } from './tasks.json';

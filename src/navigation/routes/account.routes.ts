@@ -1,0 +1,17 @@
+import { AboutScreen } from '@/screens/account/AboutScreen';
+import { MenuScreen } from '@/screens/account/MenuScreen';
+import { ProfileScreen } from '@/screens/account/ProfileScreen';
+
+import type { RouteTable } from '../types';
+
+export type AccountParams = {
+  Menu: undefined;
+  Profile: undefined;
+  About: undefined;
+};
+
+export const accountRoutes: RouteTable<keyof AccountParams> = {
+  Menu: { component: MenuScreen, path: 'menu' },
+  Profile: { component: ProfileScreen, path: 'menu/profile' },
+  About: { component: AboutScreen, path: 'menu/about' },
+};

@@ -1,0 +1,32 @@
+import { AttemptHistoryScreen } from '@/screens/drills/AttemptHistoryScreen';
+import { DrillResultScreen } from '@/screens/drills/DrillResultScreen';
+import { DrillScreen } from '@/screens/drills/DrillScreen';
+import { ScheduledItemsScreen } from '@/screens/drills/ScheduledItemsScreen';
+import { MissionScreen } from '@/screens/missions/MissionScreen';
+import { MissionsScreen } from '@/screens/missions/MissionsScreen';
+import { DownloadsScreen } from '@/screens/offline/DownloadsScreen';
+import { UploadQueueScreen } from '@/screens/offline/UploadQueueScreen';
+
+import type { RouteTable } from '../types';
+
+export type PracticeParams = {
+  Drill: { drillId: string; rewriteOfId?: string };
+  DrillResult: { attemptId: string };
+  AttemptHistory: undefined;
+  ScheduledItems: undefined;
+  Missions: undefined;
+  Mission: { missionId: string };
+  Downloads: undefined;
+  UploadQueue: undefined;
+};
+
+export const practiceRoutes: RouteTable<keyof PracticeParams> = {
+  Drill: { component: DrillScreen, path: 'drills/:drillId', role: 'student' },
+  DrillResult: { component: DrillResultScreen, path: 'results/:attemptId', role: 'student' },
+  AttemptHistory: { component: AttemptHistoryScreen, path: 'history', role: 'student' },
+  ScheduledItems: { component: ScheduledItemsScreen, path: 'mistakes', role: 'student' },
+  Missions: { component: MissionsScreen, path: 'missions', role: 'student' },
+  Mission: { component: MissionScreen, path: 'missions/:missionId', role: 'student' },
+  Downloads: { component: DownloadsScreen, path: 'menu/downloads', role: 'student' },
+  UploadQueue: { component: UploadQueueScreen, path: 'menu/uploads', role: 'student' },
+};

@@ -1,0 +1,3 @@
+export function ChatThreadScreen() {
+  return null;
+}

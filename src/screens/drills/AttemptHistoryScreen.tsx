@@ -1,0 +1,3 @@
+export function AttemptHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DrillResultScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DrillScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DrillsScreen() {
+  return null;
+}

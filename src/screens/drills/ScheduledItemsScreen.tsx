@@ -1,0 +1,3 @@
+export function ScheduledItemsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LearningScreen() {
+  return null;
+}

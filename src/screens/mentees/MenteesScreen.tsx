@@ -1,0 +1,3 @@
+export function MenteesScreen() {
+  return null;
+}

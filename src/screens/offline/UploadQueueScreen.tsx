@@ -1,0 +1,3 @@
+export function UploadQueueScreen() {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type { ConsentService } from './consent.service';
+import type { UserScope } from './scopes';
+
+export class AssessmentService {
+  constructor(
+    private readonly scope: UserScope,
+    private readonly consents: ConsentService,
+  ) {}
+}

@@ -1,0 +1,5 @@
+import type { UserScope } from './scopes';
+
+export class DownloadService {
+  constructor(private readonly scope: UserScope) {}
+}

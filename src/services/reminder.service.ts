@@ -1,0 +1,5 @@
+import type { UserScope } from './scopes';
+
+export class ReminderService {
+  constructor(private readonly scope: UserScope) {}
+}
