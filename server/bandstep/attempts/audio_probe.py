@@ -29,7 +29,7 @@ def probe_audio(
         "codec_whitelist": "aac,opus",
     }
     try:
-        with av.open(stream, "r", container_options=options, metadata_errors="ignore") as container:
+        with av.open(stream, "r", container_options=options) as container:
             (file_format,) = set(file_formats) & set(container.format.name.split(","))
             return AudioProbe(file_format, _decode_duration(container, max_seconds))
     except (av.FFmpegError, OSError, ValueError):

@@ -1,11 +1,11 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -79,6 +79,7 @@ class Rating(Base):
     """The AI's or a mentor's rating of a productive attempt. bands maps criterion to band."""
 
     __tablename__ = "ratings"
+    __table_args__ = (Index(None, "rater_id", "rated_at", "attempt_id"),)
 
     attempt_id: Mapped[UUID] = mapped_column(
         ForeignKey("attempts.id", ondelete="CASCADE"), primary_key=True
@@ -88,9 +89,7 @@ class Rating(Base):
     comment: Mapped[str]
     annotations: Mapped[list[dict[str, Any]]]
     transcript: Mapped[str | None]
-    rater_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    rater_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     rated_at: Mapped[datetime]
 
     rater: Mapped[User | None] = relationship(lazy="joined")
@@ -109,7 +108,7 @@ class Rating(Base):
     @property
     def annotation_list(self) -> list[Annotation]:
         return [
-            Annotation(**stored | {"criterion": Criterion(stored["criterion"])})
+            replace(Annotation(**stored), criterion=Criterion(stored["criterion"]))
             for stored in self.annotations
         ]
 
@@ -125,6 +124,7 @@ class Attempt(Base):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", "drill_id", "created_at"),
+        UniqueConstraint("assessment_id", "skill"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -133,6 +133,9 @@ class Attempt(Base):
     skill: Mapped[Skill]
     # NULL unless kind is DRILL, so that answering scheduled items never counts as doing the drill.
     drill_id: Mapped[str | None] = mapped_column(ForeignKey("drills.id"))
+    assessment_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("assessments.id", ondelete="CASCADE")
+    )
     version_id: Mapped[ContentVersionForeignKey]
     group_id: Mapped[str]
     # Maps the id of every item that was asked to its values, which are empty if it was skipped.

@@ -128,6 +128,7 @@ class AttemptSummarySchema(ApiSchema):
     kind = EnumField(AttemptKind, required=True)
     skill = EnumField(Skill, required=True)
     drill_id = fields.String(required=True, allow_none=True)
+    assessment_id = fields.UUID(required=True, allow_none=True)
     title = fields.String(required=True, attribute="group.title")
     is_productive = fields.Boolean(required=True)
     status = EnumField(AttemptStatus, required=True)

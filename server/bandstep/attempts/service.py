@@ -27,6 +27,7 @@ class Submission:
     version_id: str
     group: ItemGroup
     answer: GroupAnswer
+    assessment_id: UUID | None = None
     rewrite_of_id: UUID | None = None
 
 
@@ -44,6 +45,7 @@ def insert_attempt(student: User, submission: Submission) -> Attempt | None:
             kind=submission.kind,
             skill=group.skill,
             drill_id=group.id if submission.kind is AttemptKind.DRILL else None,
+            assessment_id=submission.assessment_id,
             version_id=submission.version_id,
             group_id=group.id,
             text=answer.text,

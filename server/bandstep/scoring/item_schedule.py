@@ -17,10 +17,8 @@ def start_schedule(now: datetime) -> ItemSchedule:
     return ItemSchedule(0, now + RETURN_INTERVALS[0])
 
 
-def advance_schedule(interval_index: int, is_correct: bool, now: datetime) -> ItemSchedule | None:
-    """Return the schedule after a due item is answered, or None after its last interval."""
-    if not is_correct:
-        return start_schedule(now)
+def advance_schedule(interval_index: int, now: datetime) -> ItemSchedule | None:
+    """Return the schedule after a correct answer, or None after the last interval."""
     next_index = interval_index + 1
     if next_index == len(RETURN_INTERVALS):
         return None

@@ -10,6 +10,7 @@ from uuid import UUID
 from bandstep.scoring.bands import (
     HALF_BAND,
     BandEstimate,
+    calculate_next_band,
     calculate_overall_band,
     calculate_productive_band,
     round_to_half_band,
@@ -136,6 +137,10 @@ class BandProfile:
 
     def get_skill_result(self, skill: Skill) -> SkillResult:
         return next(result for result in self.skills if result.skill is skill)
+
+    def get_band_step(self, skill: Skill) -> float:
+        """Return the band that practice in skill aims at."""
+        return calculate_next_band(self.get_skill_result(skill).band)
 
     def find_weak_points(self, target_band: float) -> list[WeakPoint]:
         return find_weak_points(self.criterion_bands, self.skill_bands, target_band)

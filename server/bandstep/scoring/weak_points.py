@@ -45,8 +45,3 @@ def find_weak_points(
         )
         for priority, criterion in enumerate(weak_criteria, start=1)
     ]
-
-
-def list_weak_skills(weak_points: list[WeakPoint]) -> list[Skill]:
-    """Return the skills that have a weak point, by the priority of their first one."""
-    return list(dict.fromkeys(weak_point.skill for weak_point in weak_points))
