@@ -114,7 +114,7 @@ items:
     prompt: Which TWO criticisms of Ashby's remedies are implied?
     options:
       - He has not tried to follow them himself.
-      - They have been copied from the work of his assistant.
+      - They have been copied from his assistant.
       - They rely on advantages that most people lack.
       - They would do serious harm to businesses.
       - They do not match the scale of his diagnosis.

@@ -85,7 +85,7 @@ items:
     options:
       - The panel grew stricter as the week went on.
       - The panel could reliably identify poor playing.
-      - Panel members favoured the pianists whose names they knew.
+      - The panel favoured pianists with familiar names.
       - Chance played a large part among the better entrants.
       - Some entrants improved between the hearings.
     answers:

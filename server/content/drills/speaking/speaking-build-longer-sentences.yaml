@@ -120,7 +120,7 @@ items:
     options:
       - It's a watch my aunt gave me.
       - It's a watch belonged to my aunt.
-      - It's a watch that belonged to my aunt.
+      - It's a watch that belonged to my grandmother.
       - It's a watch that my aunt gave it to me.
       - It's a watch who my aunt gave me.
     answers:

@@ -124,7 +124,7 @@ items:
       - One of the main problems are theft.
       - Riding on the main roads scare people.
       - The equipment you need are expensive.
-      - A number of new lanes have opened.
+      - A number of new cycle lanes have opened.
     answers:
       - A
       - E

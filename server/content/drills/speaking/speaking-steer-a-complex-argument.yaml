@@ -98,7 +98,7 @@ items:
       Which TWO sentences develop this exact reasoning?
     options:
       - Once you've paid, you feel you've bought the right.
-      - People resent them and lose trust in the authorities.
+      - People resent them and lose trust in officials.
       - Collecting them can cost more than they bring in.
       - Some firms simply budget for parking tickets.
       - Most offenders assume they'll never be caught.

@@ -109,7 +109,7 @@ items:
       Which TWO phrases fit the gap?
     options:
       - my very best
-      - a lot of progress
+      - a great deal of progress
       - some useful research
       - three difficult exams
       - a real effort

@@ -111,11 +111,11 @@ items:
     options:
       - Furthermore
       - On the contrary
-      - Whereas
-      - As well as
       - In addition
+      - As well as
+      - Whereas
     answers:
       - A
-      - E
+      - C
     error_type: linking_device
     explanation: The second sentence adds another benefit, so “in addition” and “furthermore” both fit. “As well as” also adds, but it cannot stand alone before a comma.

@@ -106,7 +106,7 @@ items:
     options:
       - My city very crowded.
       - Is difficult to find a job.
-      - Children must to go to school every day.
+      - Children must to study hard.
       - Many people enjoy cooking.
       - It is important to save water.
     answers:

@@ -92,7 +92,7 @@ items:
       Which TWO ideas answer the question?
     options:
       - There are few buses in the evening.
-      - Neighbours help each other.
+      - Neighbours know and help one another.
       - Jobs are hard to find.
       - The air is cleaner.
       - Cities have better hospitals.

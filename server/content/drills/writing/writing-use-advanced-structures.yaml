@@ -81,7 +81,7 @@ items:
     options:
       - No matter it costs, we must act.
       - Not only it is slow, but also costly.
-      - Rarely governments admit that they have made mistakes.
+      - Rarely governments admit their mistakes.
       - Much as I admire the plan, it is unaffordable.
       - Try as they might, few succeed.
     answers:

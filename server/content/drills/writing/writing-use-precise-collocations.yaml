@@ -94,11 +94,11 @@ items:
       - high
       - strong
       - acute
-      - intensive
       - severe
+      - intensive
     answers:
       - C
-      - E
+      - D
     error_type: collocation
     explanation: A very bad shortage is “acute” or “severe”. “Intensive” describes an activity with a lot of effort, such as a course.
   - id: q9

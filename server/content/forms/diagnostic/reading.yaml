@@ -117,7 +117,7 @@ groups:
         prompt: Which TWO things helped to end the pigeon post?
         options:
           - Many of the birds became ill.
-          - There was too little space for the birds.
+          - The birds had too little space.
           - Another service became cheaper.
           - Marrow moved to the mainland.
           - Mail started to come more often.

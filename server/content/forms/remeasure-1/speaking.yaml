@@ -85,7 +85,7 @@ groups:
           Examiner: Has the new recycling scheme helped?
           Which TWO replies mean that its effect has been small?
         options:
-          - It's left no stone unturned so far.
+          - It's left no stone unturned.
           - It's been no mean feat.
           - It's barely scratched the surface.
           - It's helped in no small measure.

@@ -73,7 +73,7 @@ groups:
           Which TWO sentences develop that reason?
         options:
           - Who can promise every Tuesday when rotas change weekly?
-          - Wages haven't kept pace with what most clubs charge to join.
+          - Wages haven't kept pace with membership fees.
           - The working week is also far longer than it was.
           - Membership has been falling steadily for decades now.
           - My sister left her choir once she was put on call.

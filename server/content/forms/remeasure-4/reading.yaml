@@ -181,7 +181,7 @@ groups:
         prompt: Which TWO permitted methods did the service use to meet the target?
         options:
           - Moving resources to urban areas
-          - Classifying fewer emergency calls as urgent ones
+          - Classifying fewer calls as urgent
           - Using transport that could not carry patients
           - Shortening the crews' meal breaks
           - Taking patients to nearer hospitals
