@@ -13,11 +13,11 @@ from sqlalchemy import ARRAY, Integer, Row, Select, Uuid, and_, bindparam, func,
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.sql.selectable import TableValuedAlias
 
-from bandstep.assessments.locking import lock_student
 from bandstep.assessments.models import Assessment, Measurement
 from bandstep.attempts.models import Attempt, Rating
 from bandstep.attempts.ratings import rating_saved
 from bandstep.extensions import db
+from bandstep.schools.locking import lock_user
 from bandstep.scoring.criteria import BandSource, Skill
 from bandstep.scoring.measurement import CriterionEstimate, SkillEstimate
 from bandstep.scoring.profile import BandProfile, RatedBands, SkillMeasurement, build_profile
@@ -48,7 +48,7 @@ def load_band_history(last_assessment: Assessment, assessment_count: int) -> Ban
 
 def update_overall_bands(assessment: Assessment) -> None:
     """Store the overall band of assessment and of the later ones, to which its bands carry."""
-    lock_student(assessment.user_id)
+    lock_user(assessment.user_id)
     assessments = db.session.scalars(
         select(Assessment)
         .where(

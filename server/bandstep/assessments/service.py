@@ -6,7 +6,6 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.orm import contains_eager
 
 from bandstep.assessments.bands import load_current_profiles
-from bandstep.assessments.locking import lock_student
 from bandstep.assessments.models import DIAGNOSTIC_NUMBER, Assessment
 from bandstep.clock import get_current_time
 from bandstep.content.format.groups import AssessmentKind
@@ -14,6 +13,7 @@ from bandstep.content.models import AssessmentForm
 from bandstep.errors import ConflictError, NotFoundError
 from bandstep.extensions import db
 from bandstep.schools.access import build_visible_student_filter
+from bandstep.schools.locking import lock_user
 from bandstep.schools.models import User
 from bandstep.scoring.criteria import Skill
 from bandstep.scoring.cycle import CycleState, derive_cycle_stage
@@ -22,7 +22,7 @@ from bandstep.scoring.weak_points import WeakPoint
 
 def open_assessment(student: User) -> Assessment:
     """Return student's unfinished assessment, or create the diagnostic or the next remeasure."""
-    lock_student(student.id)
+    lock_user(student.id)
     latest = db.session.scalar(select_latest_assessments(student).limit(1))
     if latest is None:
         return _create_assessment(student, DIAGNOSTIC_NUMBER, list(Skill))

@@ -71,6 +71,12 @@ class CriterionResult:
 
 
 @dataclass(frozen=True)
+class BandRange:
+    low: float
+    high: float
+
+
+@dataclass(frozen=True)
 class SkillResult:
     measurement: SkillMeasurement
     estimate: BandEstimate
@@ -99,12 +105,12 @@ class SkillResult:
         return next((result.cap_reason for result in self.criteria if result.cap_reason), None)
 
     @property
-    def likely_range(self) -> tuple[float, float] | None:
+    def likely_range(self) -> BandRange | None:
         """The bands one standard deviation either side of the mean, for Listening and Reading."""
         if self.skill.is_productive:
             return None
         mean, deviation = self.estimate.mean, self.estimate.standard_deviation
-        return round_to_half_band(mean - deviation), round_to_half_band(mean + deviation)
+        return BandRange(round_to_half_band(mean - deviation), round_to_half_band(mean + deviation))
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,1 @@
+"""The English source of the criterion texts. Their translations are in ../translations."""
