@@ -18,6 +18,7 @@ from dev.databases import create_database, drop_database
 from dev.environment import build_isolated_environment
 from dev.factories.schools import create_mentor, create_school, create_student
 from tests.support.clients import IsolatedClient, create_client
+from tests.support.feedback import HookedAiClient
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
@@ -82,3 +83,11 @@ def student_client(student):
 @pytest.fixture
 def mentor_client(mentor):
     return create_client(mentor)
+
+
+@pytest.fixture
+def ai_client(app, tmp_path, monkeypatch):
+    """Give the application a fake AiClient. Without this fixture it has none."""
+    client = HookedAiClient(tmp_path)
+    monkeypatch.setitem(app.extensions, "ai_client", client)
+    return client

@@ -62,7 +62,7 @@ def record_consent(
     if granted and text_version != CURRENT_TEXT_VERSION:
         message = f"A grant must have textVersion {CURRENT_TEXT_VERSION!r}."
         raise ConflictError("consent_text_outdated", message)
-    lock_user(student)
+    lock_user(student.id)
     consent = get_consent(student.id, kind)
     if (consent.granted, consent.text_version) == (granted, CURRENT_TEXT_VERSION):
         return consent

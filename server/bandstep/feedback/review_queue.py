@@ -4,6 +4,7 @@ from sqlalchemy import delete
 
 from bandstep.attempts.models import Attempt
 from bandstep.attempts.ratings import rating_saved
+from bandstep.clock import get_current_time
 from bandstep.extensions import db
 from bandstep.feedback.locking import lock_attempts
 from bandstep.feedback.models import ReviewQueueEntry, ReviewReason
@@ -20,6 +21,12 @@ def queue_review(attempt: Attempt, reason: ReviewReason) -> None:
         add_queue_entry(attempt, reason)
     elif reason.rank < entry.reason.rank:
         entry.reason = reason
+
+
+def record_review_request(attempt: Attempt) -> None:
+    """Queue attempt at its student's request. A repeat keeps the time of the first request."""
+    queue_review(attempt, ReviewReason.REQUESTED)
+    attempt.review_requested_at = attempt.review_requested_at or get_current_time()
 
 
 def add_queue_entry(attempt: Attempt, reason: ReviewReason) -> None:

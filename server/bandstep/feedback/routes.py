@@ -10,8 +10,7 @@ from bandstep.feedback.details import (
     get_productive_attempt,
 )
 from bandstep.feedback.events import AttemptUpdatedEventSchema
-from bandstep.feedback.models import ReviewReason
-from bandstep.feedback.review_queue import queue_review
+from bandstep.feedback.review_queue import record_review_request
 from bandstep.feedback.schemas import AttemptFeedbackSchema
 from bandstep.schools.models import User
 
@@ -30,8 +29,8 @@ def get_attempt_feedback(viewer: User, attempt_id: UUID) -> AttemptFeedback:
 @require_student
 @blueprint.response(HTTPStatus.OK, AttemptFeedbackSchema)
 def request_review(student: User, attempt_id: UUID) -> AttemptFeedback:
-    """Ask for a mentor's review. If canRequestReview is false, this changes nothing."""
+    """Ask for a mentor's review. If canRequestReview is false, the queue does not change."""
     attempt = get_productive_attempt(student, attempt_id)
-    queue_review(attempt, ReviewReason.REQUESTED)
+    record_review_request(attempt)
     db.session.commit()
     return build_attempt_feedback(attempt)

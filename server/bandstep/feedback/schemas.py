@@ -16,8 +16,8 @@ from bandstep.schemas import ApiSchema, EnumField
 class _SerializedField(fields.Nested):
     """JSON that the nested schema dumped before it was stored. It is sent unchanged."""
 
-    def _serialize(self, nested_obj: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
-        return nested_obj
+    def serialize(self, attr: str, obj: Any, *_arguments: Any, **_options: Any) -> Any:
+        return getattr(obj, attr)
 
 
 class LinkedRuleAnnotationSchema(RuleAnnotationSchema):

@@ -28,7 +28,7 @@ def add_comment(mentor: User, text: str) -> ReusableComment:
     text = text.strip()
     if not text:
         raise InvalidFieldError("text", "validation_failed", "text is blank.")
-    lock_user(mentor)
+    lock_user(mentor.id)
     comments_by_text = {comment.text: comment for comment in list_comments(mentor)}
     if text in comments_by_text:
         return comments_by_text[text]
