@@ -16,7 +16,7 @@ SILENCE_LEVEL_DB = -100.0
 _WINDOW = np.hanning(640).astype(np.float32)
 _FFT_LENGTH = 1024
 _FREQUENCIES = np.fft.rfftfreq(_FFT_LENGTH, 1 / SAMPLE_RATE)
-_SPEECH_BAND_HZ = (150, 7000)
+_SPEECH_BAND_HZ = (300, 7000)
 _VOWEL_BAND_HZ = (300, 2800)
 _HARMONIC_BAND_HZ = (100, 2000)
 # The lags, in samples, of a pitch from 400 Hz down to 70 Hz.
@@ -72,7 +72,7 @@ def _measure_level(power: FloatArray) -> FloatArray:
 
 
 def _measure_periodicity(power: FloatArray) -> FloatArray:
-    """Return each frame's highest normalized autocorrelation within the range of a voice's pitch."""
+    """Return each frame's highest normalized autocorrelation at _PITCH_LAGS."""
     autocorrelation = np.fft.irfft(power)
     energy = np.maximum(autocorrelation[:, 0], np.finfo(np.float32).tiny)
     periodicity: FloatArray = autocorrelation[:, _PITCH_LAGS].max(axis=1) / energy

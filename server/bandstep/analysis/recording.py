@@ -9,23 +9,14 @@ from numpy.typing import NDArray
 from bandstep.analysis.audio import (
     FRAMES_PER_SECOND,
     SAMPLE_RATE,
-    SILENCE_LEVEL_DB,
-    FloatArray,
     decode_audio,
     extract_frame_features,
 )
 from bandstep.analysis.results import RecordingAnalysis, SegmentKind, SpeechMetrics, TimelineSegment
+from bandstep.analysis.speech_detection import detect_sound, detect_syllable_nuclei
 
 MIN_PAUSE_SECONDS = 0.25
 MIN_SYLLABLE_COUNT = 3
-
-_NOISE_PERCENTILE = 5
-_PEAK_PERCENTILE = 95
-_NOISE_MARGIN_DB = 3.0
-_MIN_NUCLEUS_ABOVE_NOISE_DB = 8.0
-_SPEECH_RANGE_DB = 30.0
-_MIN_PROMINENCE_DB = 2.0
-_MIN_PERIODICITY = 0.35
 
 
 def analyze_recording(path: Path) -> RecordingAnalysis:
@@ -37,48 +28,18 @@ def analyze_recording(path: Path) -> RecordingAnalysis:
     samples = decode_audio(path)
     duration_seconds = round(len(samples) / SAMPLE_RATE, 2)
     features = extract_frame_features(samples)
-    is_nucleus_candidate = (features.periodicity >= _MIN_PERIODICITY) & _detect_activity(
-        features.vowel_level_db, _MIN_NUCLEUS_ABOVE_NOISE_DB
-    )
-    is_nucleus = is_nucleus_candidate & _detect_peaks(features.vowel_level_db)
+    is_nucleus = detect_syllable_nuclei(features)
     syllable_count = int(is_nucleus.sum())
     if syllable_count < MIN_SYLLABLE_COUNT:
         return RecordingAnalysis(duration_seconds, speech=None, segments=[])
 
-    is_active = is_nucleus_candidate | _detect_activity(features.speech_level_db, _NOISE_MARGIN_DB)
+    is_active = is_nucleus | detect_sound(features)
     # A range without a nucleus is a breath or a click, which belongs to the pause around it.
     speech_ranges = [
         (start, end) for start, end in _find_active_ranges(is_active) if is_nucleus[start:end].any()
     ]
     segments = _build_timeline(speech_ranges, duration_seconds)
     return RecordingAnalysis(duration_seconds, _measure_speech(segments, syllable_count), segments)
-
-
-def _detect_activity(level_db: FloatArray, noise_margin_db: float) -> NDArray[np.bool_]:
-    """Mark the frames that exceed the noise floor and are within speech range of the peak."""
-    # Digital silence, as at the start of a recording, says nothing about the room's noise.
-    audible_level_db = level_db[level_db > SILENCE_LEVEL_DB]
-    if audible_level_db.size == 0:
-        return np.zeros(len(level_db), np.bool_)
-    noise_db, peak_db = np.percentile(audible_level_db, [_NOISE_PERCENTILE, _PEAK_PERCENTILE])
-    return level_db > float(max(noise_db + noise_margin_db, peak_db - _SPEECH_RANGE_DB))
-
-
-def _detect_peaks(level_db: FloatArray) -> NDArray[np.bool_]:
-    """Mark each maximum that has a dip of _MIN_PROMINENCE_DB on both sides."""
-    is_peak = np.zeros(len(level_db), np.bool_)
-    is_rising = False
-    extremum_index = 0
-    for index, level in enumerate(level_db):
-        change_db = level - level_db[extremum_index]
-        reversal_db = -change_db if is_rising else change_db
-        if reversal_db < 0:
-            extremum_index = index
-        elif reversal_db >= _MIN_PROMINENCE_DB:
-            is_peak[extremum_index] = is_rising
-            is_rising = not is_rising
-            extremum_index = index
-    return is_peak
 
 
 def _find_active_ranges(is_active: NDArray[np.bool_]) -> list[tuple[int, int]]:

@@ -14,6 +14,12 @@ from bandstep.analysis.text import Finding, Sentence, Token, copy_initial_capita
 MAX_SUGGESTION_COUNT = 150
 
 _CHECKED_WORD_PATTERN = re.compile(r"[A-Za-z][a-z']+")
+# The word frequencies come from the web and from subtitles, where these are common.
+_OFFENSIVE_WORD_PATTERN = re.compile(
+    ".*(?:fuck|shit|bitch|cunt|porn|slut|whore|nigg|piss|dildo|masturb|blowjob|orgasm).*"
+    "|(?:ass|arse|asshole|anal|anus|bastard|boob|cock|crap|cum|damn|dick|dyke|fag|faggot|horny|milf"
+    "|negro|nude|orgy|penis|pussy|pussies|rape|raped|retard|sex|sexy|tit|twat|vagina|wank)(?:e?s)?"
+)
 _MIN_CAPITALIZED_TYPO_LENGTH = 6
 _MAX_WORD_PAIR_LENGTH = 30
 _COMMON_WORD_FREQUENCY = 20_000_000
@@ -62,12 +68,20 @@ def _is_typo_of_common_word(word: str) -> bool:
     if len(word) < _MIN_CAPITALIZED_TYPO_LENGTH:
         return False
     candidates = load_suggestion_index().lookup(word, Verbosity.TOP, max_edit_distance=1)
-    return any(candidate.count >= _COMMON_WORD_FREQUENCY for candidate in candidates)
+    # The library's list has names too, and "Daniela" is not a typo of "Daniel".
+    return any(
+        candidate.count >= _COMMON_WORD_FREQUENCY and word.rstrip("aio") != candidate.term
+        for candidate in candidates
+    )
 
 
 def _suggest_spelling(tokens: list[Token], index: int) -> str | None:
     word = tokens[index].lowercase
-    candidates = load_suggestion_index().lookup(word, Verbosity.ALL)
+    candidates = [
+        candidate
+        for candidate in load_suggestion_index().lookup(word, Verbosity.ALL)
+        if not _OFFENSIVE_WORD_PATTERN.fullmatch(candidate.term)
+    ]
     if all(candidate.distance > 1 for candidate in candidates) and (pair := _split_word_pair(word)):
         return pair
     scores: dict[str, float] = {

@@ -68,10 +68,10 @@ VERB_RULES: RuleTable = {
         Rule(
             WORD,
             inflection.convert_to_third_person,
-            before=f"{CLAUSE_START}(?:he|she|it) {OPTIONAL_ADVERB}",
+            before=f"{CLAUSE_START}(?:he|she|i(?-i:t)) {OPTIONAL_ADVERB}(?!need not)",
         ),
         Rule(
-            "know|want|need|think|make|say|tell|give|get|go|feel|mean|seem|become",
+            "know|want|need(?! not)|think|make|say|tell|give|get|go|feel|mean|seem|become",
             inflection.convert_to_third_person,
             before=f"{CLAUSE_START}{_SINGULAR_SUBJECT} {OPTIONAL_ADVERB}",
         ),

@@ -65,7 +65,8 @@ VOCABULARY_RULES: RuleTable = {
             "to",
             "too",
             before="(?:is|are|was|were|it's|be) ",
-            after=r" (?:much|late|hard|difficult|expensive|young|big|small|easy|busy|tired)\b(?!-)",
+            after=r" (?:much|late|hard|difficult|expensive|young|big|small|easy|busy|tired)"
+            r"\b(?!-| work)",
         ),
         Rule("loose", "lose", before=f"(?:{MODAL}|{NEGATED_DO}|i|we|they|(?:want|going|not) to) "),
         Rule.from_replacements(
@@ -89,7 +90,8 @@ VOCABULARY_RULES: RuleTable = {
         ),
         Rule.from_replacements(
             _MAKE_TO_DO,
-            after=f" (?:{POSSESSIVE} |some )?(?:homework|housework|research|exercise){PHRASE_END}",
+            after=f" (?:{POSSESSIVE} |some )?(?:homework|housework|research|exercise)"
+            f"(?! of){PHRASE_END}",
         ),
         Rule.from_replacements(
             {"make": "commit", "makes": "commits", "made": "committed", "making": "committing"},
