@@ -24,11 +24,11 @@ items:
     options:
       - left
       - leaving
-      - would leave
+      - will leave
       - to leave
     answer: A
     error_type: tense
-    explanation: When “would rather” is followed by another person, a past verb gives a present meaning. “Would leave” follows “I wish”, but not “would rather”.
+    explanation: When “would rather” is followed by another person, a past verb gives a present meaning. “Will leave” cannot follow it, and “to leave” would need “would prefer”.
   - id: q2
     question_type: sentence_endings
     difficulty_band: 7.5

@@ -20,7 +20,7 @@ items:
     difficulty_band: 7
     prompt: |-
       Examiner: Will printed newspapers disappear?
-      Candidate: I expect so. ___, people said that about vinyl records, and look at them now.
+      Candidate: I expect so. ___, people said that about vinyl records, and they're still selling well.
     options:
       - In which case
       - What's more
@@ -28,7 +28,7 @@ items:
       - After all
     answer: C
     error_type: linking_device
-    explanation: “Then again” introduces a second thought that weakens the first. “After all” would support the prediction, but records have survived.
+    explanation: “Then again” introduces a second thought that weakens the first. “After all” would support the prediction, but records are “still selling well”, which counts against it.
   - id: q2
     question_type: matching_features
     difficulty_band: 7.5

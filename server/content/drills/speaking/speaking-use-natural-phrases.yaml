@@ -67,13 +67,13 @@ items:
       Examiner: Where do you live?
       Which reply sounds most natural in the test?
     options:
-      - I currently reside in a modest dwelling.
+      - I reside in a small flat near the centre.
       - In a small flat on the edge of town.
-      - My domicile is on the urban periphery.
-      - At the aforementioned address.
+      - My place of residence is a small flat.
+      - I inhabit a flat in the suburbs.
     answer: B
     error_type: register
-    explanation: “On the edge of town” is exact and conversational. “Reside” and “dwelling” are rarer words, but they belong in official documents.
+    explanation: “On the edge of town” is exact and conversational. “Reside” and “place of residence” belong in official documents, and “inhabit” is used of animals or whole populations.
   - id: q6
     question_type: single_choice
     difficulty_band: 6

@@ -22,13 +22,13 @@ items:
     difficulty_band: 7
     prompt: Which sentence suits an academic essay, being neither casual nor inflated?
     options:
-      - The policy has been a bit of a flop on inflation.
-      - The aforesaid policy has woefully omitted to vanquish inflation.
+      - The policy has pretty much failed to reduce inflation.
+      - The said policy has failed to effectuate lower inflation.
       - The policy has largely failed to curb inflation.
-      - The policy has done next to zilch about inflation.
+      - The policy has not done a whole lot to curb inflation.
     answer: C
     error_type: register
-    explanation: “Largely failed to curb” is formal, exact and calm. “Aforesaid” and “vanquish” are rare words, but they sound unnatural in an essay.
+    explanation: “Largely failed to curb” is formal, exact and calm. “Pretty much” and “a whole lot” are conversational, while “the said” and “effectuate” belong in legal documents.
   - id: q2
     question_type: matching_features
     difficulty_band: 7.5

@@ -43,13 +43,13 @@ items:
     difficulty_band: 6
     prompt: Which sentence is punctuated correctly?
     options:
-      - Rents are high however; wages, are low.
+      - Rents are high however, wages are low.
       - Rents are high, however, wages are low.
-      - Rents are high, however wages, are low.
+      - Rents are high, however wages are low.
       - Rents are high; however, wages are low.
     answer: D
     error_type: punctuation
-    explanation: “However” cannot join two main clauses with commas alone. Put a semicolon or a full stop before it and a comma after it.
+    explanation: “However” cannot join two main clauses with commas alone, wherever they go. Put a semicolon or a full stop before it and a comma after it.
   - id: q4
     question_type: single_choice
     difficulty_band: 5.5

@@ -14,9 +14,10 @@ items:
       After roasting, the coffee beans ___ into a fine powder.
     accepted_answers:
       - are ground
+      - get ground
     max_word_count: 2
     error_type: tense
-    explanation: “Beans” is plural, and the past participle of “grind” is “ground”. “Grinded” and “grounded” are not forms of this verb.
+    explanation: “Beans” is plural, and the past participle of “grind” is “ground”. “Grinded” and “grounded” are not forms of this verb. “Get ground” is also correct, but “are ground” suits a report better.
   - id: q2
     question_type: single_choice
     difficulty_band: 6.5
