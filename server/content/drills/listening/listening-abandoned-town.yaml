@@ -89,17 +89,17 @@ items:
   - id: q6
     question_type: multiple_choice
     difficulty_band: 8
-    prompt: Which TWO things convince her that people left in an organised way?
+    prompt: Which TWO things does she accept as evidence of the way people left?
     options:
-      - The lack of coins
-      - Sealed entrances
-      - Empty graves
-      - A written message
-      - Covered water sources
+      - The scarcity of money
+      - The state of the entrances
+      - The condition of the graves
+      - The wording of a message
+      - The treatment of water sources
     answers: [B, E]
     error_type: missed_qualifier
     evidence: I'm more persuaded by the doorways, which were carefully bricked up, and by the wells, each fitted with a lid.
-    explanation: She is persuaded by the doorways and the wells. Thieves could explain the missing coins and empty tombs, and nobody can find the inscription.
+    explanation: She is persuaded by the bricked-up doorways and the covered wells. Thieves could explain the missing coins and empty tombs, and nobody can find the inscription.
   - id: q7
     question_type: single_choice
     difficulty_band: 8

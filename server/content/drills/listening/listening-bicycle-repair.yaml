@@ -47,7 +47,7 @@ items:
     question_type: sentence_completion
     difficulty_band: 5
     prompt: The woman has had her bicycle for ___ years.
-    accepted_answers: [three, '3']
+    accepted_answers: [three, 3, three years, 3 years]
     max_word_count: 1
     allows_number: true
     error_type: missed_correction
@@ -82,7 +82,7 @@ items:
     difficulty_band: 6
     heading: Repair ticket
     prompt: 'Cost of repair: £___'
-    accepted_answers: [twenty-five, '25', £25]
+    accepted_answers: [twenty-five, 25, £25, 25 pounds, (£)25.00, twenty-five pounds, twenty five (pounds)]
     max_word_count: 1
     allows_number: true
     error_type: missed_correction
@@ -101,7 +101,7 @@ items:
     question_type: note_completion
     difficulty_band: 6
     prompt: On that day, the shop closes at ___ pm.
-    accepted_answers: [seven, '7', '7.00']
+    accepted_answers: [seven, 7, 7.00, seven pm, 7 pm, 7.00 pm, seven o'clock, 7 o'clock, 19.00]
     max_word_count: 1
     allows_number: true
     error_type: missed_qualifier
@@ -111,7 +111,7 @@ items:
     question_type: short_answer
     difficulty_band: 5.5
     prompt: What does the woman decide to buy today?
-    accepted_answers: [(a) lock, bike lock, bicycle lock]
+    accepted_answers: [(a) lock, bike lock, bicycle lock, the lock]
     max_word_count: 2
     error_type: keyword_match
     evidence: I will take a lock, though.

@@ -42,7 +42,7 @@ items:
     difficulty_band: 5.5
     heading: Tomorrow’s programme
     prompt: 'Departure time: ___ am'
-    accepted_answers: ['8.30', '08.30', eight-thirty]
+    accepted_answers: [8.30, 08.30, eight-thirty, 8.30 am, 08.30 am, eight thirty]
     max_word_count: 1
     allows_number: true
     error_type: missed_correction
@@ -52,7 +52,7 @@ items:
     question_type: note_completion
     difficulty_band: 5.5
     prompt: Meet the coach in front of the ___.
-    accepted_answers: [bank]
+    accepted_answers: [bank, the bank]
     max_word_count: 2
     error_type: missed_correction
     evidence: It will be outside the bank

@@ -27,28 +27,28 @@ script:
 items:
   - id: q1
     question_type: note_completion
-    difficulty_band: 7
+    difficulty_band: 7.5
     heading: The Wendmouth ship
+    prompt: Discovered during the construction of a ___
+    accepted_answers: [barrier]
+    max_word_count: 1
+    error_type: spelling
+    evidence: came to light during work on a new flood barrier
+    explanation: “Came to light” means was discovered. “Barrier” has a double R, and “flood barrier” is over the word limit.
+  - id: q2
+    question_type: note_completion
+    difficulty_band: 7
     prompt: Preserved mainly because of the mud’s ___
     accepted_answers: [density]
     max_word_count: 1
     error_type: spelling
     evidence: less to the depth of the mud than to its sheer density
     explanation: “Less to the depth than to its density” means that density mattered more. It is spelled with an S, like “dense”.
-  - id: q2
-    question_type: note_completion
-    difficulty_band: 7.5
-    prompt: Wood had been weakened internally by ___
-    accepted_answers: [bacteria]
-    max_word_count: 1
-    error_type: spelling
-    evidence: bacteria had been quietly consuming the cell walls
-    explanation: Bacteria ate the cell walls, and the word is already plural. Worms never reached this ship.
   - id: q3
     question_type: note_completion
     difficulty_band: 7.5
     prompt: 'Number of pieces of the ship recovered: ___'
-    accepted_answers: ['1,460']
+    accepted_answers: ['1,460', one thousand four hundred (and) sixty]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date

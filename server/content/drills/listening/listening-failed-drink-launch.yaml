@@ -72,7 +72,7 @@ items:
     question_type: sentence_completion
     difficulty_band: 6.5
     prompt: The drink was on sale for ___ months.
-    accepted_answers: [eleven, '11']
+    accepted_answers: [eleven, 11, eleven months, 11 months]
     max_word_count: 1
     allows_number: true
     error_type: missed_correction

@@ -62,7 +62,7 @@ items:
     question_type: note_completion
     difficulty_band: 6.5
     prompt: 'Each student pays: £___'
-    accepted_answers: ['175', £175]
+    accepted_answers: [175, £175, 175 pounds, (£)175.00, one hundred (and) seventy-five, one hundred (and) seventy five]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date
@@ -71,12 +71,12 @@ items:
   - id: q3
     question_type: note_completion
     difficulty_band: 7.5
-    prompt: The map must show the ___ between kinds of rock.
+    prompt: To score well, the map must show the ___.
     accepted_answers: [boundaries]
     max_word_count: 1
     error_type: singular_plural
     evidence: What earns the marks is showing the boundaries, where one type gives way to another.
-    explanation: The tutor uses the plural “boundaries”. The Y of “boundary” changes to “-ies”.
+    explanation: Boundaries earn the marks, not descriptions of rocks. The word is plural, so the Y of “boundary” changes to “-ies”.
   - id: q4
     question_type: note_completion
     difficulty_band: 7
@@ -90,7 +90,7 @@ items:
     question_type: short_answer
     difficulty_band: 7
     prompt: What are students allowed to take away from the site?
-    accepted_answers: [(loose) fossils]
+    accepted_answers: [(loose) fossils, the fossils]
     max_word_count: 2
     error_type: singular_plural
     evidence: If you come across fossils lying loose on the beach, you may keep those
@@ -99,7 +99,7 @@ items:
     question_type: short_answer
     difficulty_band: 7
     prompt: What safety item must students get for themselves?
-    accepted_answers: [(a) whistle, whistles]
+    accepted_answers: [(a) whistle, whistles, the whistle]
     max_word_count: 2
     error_type: spelling
     evidence: please buy a whistle
@@ -108,7 +108,7 @@ items:
     question_type: sentence_completion
     difficulty_band: 6.5
     prompt: The report may be up to ___ words long.
-    accepted_answers: ['1,800']
+    accepted_answers: ['1,800', '1,800 words', eighteen hundred, one thousand eight hundred]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date

@@ -92,13 +92,13 @@ items:
     difficulty_band: 5.5
     prompt: If Marco is going to be late for dinner, he should
     options:
-      - heat up his own food.
-      - eat at the college.
-      - let his host know.
+      - phone the house before seven.
+      - tell his host at breakfast.
+      - write his host a message.
     answer: C
     error_type: missed_paraphrase
     evidence: If you can't be here by then, just send me a text
-    explanation: Sending a text is a way to let her know. She will keep the food warm, so he does not need to heat it.
+    explanation: To “send a text” is to write a message. Seven is the time of dinner, and she does not ask him to phone.
   - id: q5
     question_type: single_choice
     difficulty_band: 5

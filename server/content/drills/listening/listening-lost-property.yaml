@@ -67,7 +67,7 @@ items:
     question_type: form_completion
     difficulty_band: 5
     prompt: 'Train’s departure time: ___ am'
-    accepted_answers: ['9.25', '09.25']
+    accepted_answers: [9.25, 09.25, 9.25 am, 09.25 am, nine twenty-five, nine twenty five]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date
@@ -77,7 +77,7 @@ items:
     question_type: form_completion
     difficulty_band: 5
     prompt: 'Seat number: ___'
-    accepted_answers: ['58', fifty-eight]
+    accepted_answers: [58, fifty-eight, fifty eight, seat 58]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date
@@ -114,7 +114,7 @@ items:
     question_type: form_completion
     difficulty_band: 5.5
     prompt: 'Charge for delivery: £___'
-    accepted_answers: ['12.50', £12.50, '12.5']
+    accepted_answers: [12.50, £12.50, 12.5, £12.5, 12.50 pounds, twelve (pounds) fifty]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date

@@ -59,15 +59,15 @@ items:
   - id: q2
     question_type: single_choice
     difficulty_band: 7.5
-    prompt: According to Imogen, the gallery experiment showed that
+    prompt: What does Imogen say about the picture that was labelled as the original?
     options:
-      - expectation shapes perception.
-      - copies can be technically superior.
-      - visitors pay little attention to labels.
+      - It held people’s attention for longer.
+      - It was thought to be in finer condition.
+      - It drew a larger number of visitors.
     answer: A
     error_type: missed_paraphrase
     evidence: People lingered over whichever one they'd been told was genuine, and even claimed to see finer brushwork in it.
-    explanation: What people were told changed what they saw. The finer brushwork was imagined, so it does not show that a copy was better.
+    explanation: To “linger over” something is to spend longer on it. It was the brushwork that seemed finer, not the condition, and she gives no visitor numbers.
   - id: q3
     question_type: single_choice
     difficulty_band: 8.5
@@ -120,12 +120,12 @@ items:
   - id: q8
     question_type: single_choice
     difficulty_band: 8
-    prompt: Imogen finds copies acceptable provided that museums are
+    prompt: Fraser proposes that in the seminar he and Imogen should
     options:
-      - transparent about using them.
-      - sure of their accuracy.
-      - unable to show the originals.
+      - argue for opposing positions.
+      - admit to their private doubts.
+      - open with their verdict.
     answer: A
     error_type: missed_paraphrase
-    evidence: so long as nobody is left to walk away thinking it's something else
-    explanation: Visitors must know that it is a copy, so museums must be open about it. “However perfect” shows that accuracy is not her condition.
+    evidence: I'd rather we each took a side, whatever we privately think
+    explanation: If they “each took a side”, they would argue against each other. Their private opinions would be put aside, and he rejects starting with their own view.

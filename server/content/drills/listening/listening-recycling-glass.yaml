@@ -105,7 +105,17 @@ items:
     question_type: short_answer
     difficulty_band: 6.5
     prompt: What is the industry’s greatest difficulty?
-    accepted_answers: [(cost of) transport, transport cost, transport costs, (cost of) transportation]
+    accepted_answers:
+      - (cost of) transport
+      - transport cost
+      - transport costs
+      - (cost of) transportation
+      - costs of transport
+      - costs of transportation
+      - the transport cost
+      - the transport costs
+      - (the) transportation cost
+      - (the) transportation costs
     max_word_count: 3
     error_type: missed_signpost
     evidence: Above all, however, there's the cost of transport.

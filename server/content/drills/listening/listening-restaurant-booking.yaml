@@ -59,7 +59,7 @@ items:
     question_type: form_completion
     difficulty_band: 5
     prompt: 'Number of people: ___'
-    accepted_answers: [twelve, '12']
+    accepted_answers: [twelve, 12, twelve people, 12 people]
     max_word_count: 1
     allows_number: true
     error_type: missed_correction
@@ -69,7 +69,7 @@ items:
     question_type: form_completion
     difficulty_band: 5
     prompt: 'Time: ___ pm'
-    accepted_answers: [eight, '8', '8.00']
+    accepted_answers: [eight, 8, 8.00, eight pm, 8 pm, 8.00 pm, eight o'clock, 8 o'clock, 20.00]
     max_word_count: 1
     allows_number: true
     error_type: missed_correction
@@ -104,7 +104,7 @@ items:
     difficulty_band: 5
     heading: Party menu
     prompt: 'Price per person: £___'
-    accepted_answers: ['26', £26, twenty-six]
+    accepted_answers: [26, £26, 26 pounds, (£)26.00, twenty-six (pounds), twenty six (pounds)]
     max_word_count: 1
     allows_number: true
     error_type: missed_qualifier

@@ -90,24 +90,24 @@ items:
   - id: q7
     question_type: single_choice
     difficulty_band: 7
-    prompt: How did boat owners respond to the project?
+    prompt: What worried the boat owners at first?
     options:
-      - Their suspicion turned into support.
-      - They protested loudly about the new rules.
-      - They agreed to stay out of the bay.
+      - Being denied access to the area
+      - Having to give up their anchors
+      - Paying for new equipment
     answer: A
     error_type: missed_paraphrase
-    evidence: they became some of the project's loudest champions
-    explanation: “Wary” means suspicious, and “champions” are supporters. “Loudest” describes their support, not a protest.
+    evidence: wary at first, assuming that they'd be shut out of the bay
+    explanation: Being “shut out of the bay” is losing access to it. They were happy to use floats instead of anchors, and cost is not mentioned.
   - id: q8
     question_type: single_choice
     difficulty_band: 8
-    prompt: What does the lecturer conclude?
+    prompt: What reservation does the lecturer have about the new meadow?
     options:
-      - Restoration deserves a larger share of funding.
-      - Protection should take priority over replanting.
-      - New meadows will never equal long-established ones.
+      - It could easily be destroyed again.
+      - It is not yet fully functional.
+      - It has exceeded its budget.
     answer: B
     error_type: missed_paraphrase
-    evidence: I would spend it on holding on to what we still have
-    explanation: “Holding on to what we still have” is protection. He says a new meadow may need decades, not that it will never equal an old one.
+    evidence: it may be decades before it does all that an old one does
+    explanation: A meadow that does not yet do “all that an old one does” is not fully functional. The “limited budget” is about future choices, not overspending.

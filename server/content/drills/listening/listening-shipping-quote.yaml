@@ -61,7 +61,7 @@ items:
     question_type: note_completion
     difficulty_band: 6.5
     prompt: 'Price with home delivery: £___'
-    accepted_answers: ['2,350', '£2,350']
+    accepted_answers: ['2,350', '£2,350', '2,350 pounds', '(£)2,350.00', two thousand three hundred (and) fifty]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date
@@ -116,7 +116,7 @@ items:
     question_type: note_completion
     difficulty_band: 6
     prompt: The lorry is ___ metres long.
-    accepted_answers: ['10.5']
+    accepted_answers: [10.5, 10.5 metres, 10.5 meters, 10.5 m, ten point five]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date

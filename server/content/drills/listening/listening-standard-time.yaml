@@ -26,14 +26,14 @@ script:
     - speaker: Lecturer
       text: Where does this leave us? Next week's topic was to have been international time zones, followed by daylight saving. But neither makes much sense until you've seen how time was enforced inside factories, so we'll make that detour first, and then continue in the order planned.
 option_lists:
-  roles:
-    title: Contributions
+  order:
+    title: Order in the lecture
     options:
-      - It made exact agreement possible.
-      - It lowered the cost of clocks.
-      - It created the need for change.
-      - It formalised existing practice.
-      - It delayed the change.
+      - Not at all
+      - After both of the others
+      - Between the other two
+      - Before both of the others
+      - In a later lecture
 items:
   - id: q1
     question_type: single_choice
@@ -50,22 +50,22 @@ items:
   - id: q2
     question_type: matching_features
     difficulty_band: 8
-    heading: What did each force contribute?
+    heading: When does the lecturer explain the role of each force?
     prompt: The law
-    option_list: roles
+    option_list: order
     answer: D
     error_type: missed_signpost
     evidence: Let me dispose of the last of the three straight away, since it did little but supply confirmation.
-    explanation: “The last of the three” is the law, although he discusses it first. It came late, but it confirmed the change and did not delay it.
+    explanation: “The last of the three” in his opening list is the law, and “straight away” shows that he explains it before the others.
   - id: q3
     question_type: matching_features
     difficulty_band: 7.5
     prompt: The railway
-    option_list: roles
+    option_list: order
     answer: C
     error_type: missed_signpost
     evidence: The first is the one everybody knows, and it certainly provided the motive.
-    explanation: “The first” means first in his opening list, the railway. It gave the motive, but not the precision.
+    explanation: “The first” means first in his opening list, the railway. He explains it after the law and before “the remaining member of the trio”, the telegraph.
   - id: q4
     question_type: single_choice
     difficulty_band: 7.5

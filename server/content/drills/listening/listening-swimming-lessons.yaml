@@ -76,7 +76,7 @@ items:
     question_type: form_completion
     difficulty_band: 4.5
     prompt: 'Mobile: 07700 900 ___'
-    accepted_answers: ['472']
+    accepted_answers: [472, 07700 900 472, four seven two]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date
@@ -104,7 +104,7 @@ items:
     question_type: form_completion
     difficulty_band: 5
     prompt: 'Class starts at: ___ pm'
-    accepted_answers: ['7.30', seven-thirty]
+    accepted_answers: [7.30, seven-thirty, 7.30 pm, seven thirty, 19.30]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date
@@ -114,7 +114,7 @@ items:
     question_type: form_completion
     difficulty_band: 5.5
     prompt: 'Cost of course: £___'
-    accepted_answers: ['48', £48, forty-eight]
+    accepted_answers: [48, £48, 48 pounds, (£)48.00, forty-eight (pounds), forty eight (pounds)]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date

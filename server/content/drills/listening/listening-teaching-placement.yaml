@@ -118,15 +118,15 @@ items:
   - id: q7
     question_type: single_choice
     difficulty_band: 7.5
-    prompt: What is the tutor’s criticism of Joel’s journal?
+    prompt: What does the tutor say about Joel’s journal?
     options:
-      - It omits some days.
-      - It is hard to understand.
-      - It contains too little analysis.
+      - It shows an ability to reflect.
+      - Its meaning is unclear in places.
+      - It describes events thoroughly.
     answer: C
     error_type: missed_paraphrase
-    evidence: What I don't see is you stepping back and asking what it all means.
-    explanation: Asking “what it all means” is analysis. She understands the journal, and calls it a very full record.
+    evidence: It's a very full record of what took place each day.
+    explanation: “A very full record of what took place” is a thorough description. She understands the journal, but reflection is what she does not see in it.
   - id: q8
     question_type: single_choice
     difficulty_band: 6

@@ -42,7 +42,7 @@ items:
     question_type: table_completion
     difficulty_band: 5.5
     prompt: 'Date of bread making: ___ March'
-    accepted_answers: ['17', (the) 17th, seventeenth]
+    accepted_answers: [17, (the) 17th, seventeenth, 17 March, 17th March, March 17, March 17th]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date
@@ -70,7 +70,7 @@ items:
     question_type: table_completion
     difficulty_band: 5.5
     prompt: 'Fee on 6 April: £___'
-    accepted_answers: ['68', £68, sixty-eight]
+    accepted_answers: [68, £68, 68 pounds, (£)68.00, sixty-eight (pounds), sixty eight (pounds)]
     max_word_count: 1
     allows_number: true
     error_type: number_or_date

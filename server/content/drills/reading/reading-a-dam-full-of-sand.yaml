@@ -14,10 +14,11 @@ passage:
     the whole river bed. When the river floods, it drops sand on the upstream side of the wall. After a few rainy seasons,
     the sand reaches the top. It looks dry, but up to forty per cent of the space in it can be filled with water.
   - The dam at the village of Kalemi shows how this water is collected. At the very bottom of the sand, close to the wall,
-    the builders placed a stone filter, which keeps out dirt. From there, a pipe carries water through the wall to a tap
-    on the downstream side. Farmers bring their goats here to drink. Further upstream, a narrow well goes down into the
-    sand. A hand pump on top of the well provides water for people's homes. There is also a red post on the surface of the
-    sand, next to the wall. It shows the height of each flood.
+    the builders placed a stone filter, which was designed by a local teacher. From there, a pipe carries water through
+    the wall to a tap on the downstream side. This is locked at night, but by day farmers bring their goats to drink from
+    it. Further upstream, a narrow well goes down into the sand. A hand pump on top of the well, a gift from a nearby
+    town, provides water for people's homes. There is also a red post on the surface of the sand, next to the wall. It
+    shows the height of each flood.
   - The Kalemi dam was built in 2014. A charity paid for the cement and sent an engineer, but the villagers did the work
     themselves. They spent three months collecting stones before building could begin. The wall itself then took eighteen
     days to finish. It is thirty metres long and has needed only one small repair since it was completed.
@@ -62,43 +63,48 @@ items:
   - id: q1
     question_type: short_answer
     difficulty_band: 4.5
-    prompt: Which insects can be a problem near an ordinary dam?
+    prompt: At most, what percentage of the space in the sand can hold water?
     accepted_answers:
-      - mosquitoes
-      - mosquitos
-    max_word_count: 1
+      - forty (per cent)
+      - forty percent
+      - 40 (per cent)
+      - 40 percent
+      - 40%
+    max_word_count: 2
+    allows_number: true
     error_type: wrong_location
-    evidence: It also gives mosquitoes a place to breed.
-    explanation: Scan for “ordinary dam” and read the next sentence. The word “insects” is not in the passage, so look for
-      a kind of insect.
+    evidence: up to forty per cent of the space in it can be filled with water
+    explanation: Scan for “per cent”, and remember that a number can be written as a word. “Up to” means at most.
   - id: q2
     question_type: diagram_labelling
     difficulty_band: 5
-    prompt: Where is the stone filter?
+    prompt: Where is the part that a teacher designed?
     option_list: positions
     answer: D
     error_type: direction_or_position
-    evidence: At the very bottom of the sand, close to the wall, the builders placed a stone filter
-    explanation: The filter is both deep in the sand and near the wall. The bottom of the well is deep, but it is far from
-      the wall.
+    evidence: At the very bottom of the sand, close to the wall, the builders placed a stone filter, which was designed by
+      a local teacher.
+    explanation: The teacher designed the filter, which is both deep in the sand and near the wall. The bottom of the well
+      is deep, but it is far from the wall.
   - id: q3
     question_type: diagram_labelling
     difficulty_band: 5.5
-    prompt: Where do animals drink?
+    prompt: Where is the part that cannot be used at night?
     option_list: positions
     answer: C
     error_type: direction_or_position
-    evidence: a pipe carries water through the wall to a tap on the downstream side. Farmers bring their goats here to drink.
-    explanation: “Here” means the tap at the downstream end of the pipe. Water from the well is for people's homes.
+    evidence: a pipe carries water through the wall to a tap on the downstream side. This is locked at night
+    explanation: “This” means the tap at the downstream end of the pipe. Nothing says that the pump on the well is locked.
   - id: q4
     question_type: diagram_labelling
     difficulty_band: 5
-    prompt: Where is the hand pump?
+    prompt: Where is the part that was a present from another town?
     option_list: positions
     answer: A
     error_type: direction_or_position
-    evidence: A hand pump on top of the well provides water for people's homes.
-    explanation: The well is the narrow shaft upstream. The pump is on top of it, not at the bottom.
+    evidence: A hand pump on top of the well, a gift from a nearby town
+    explanation: A “gift” is a present. The well is the narrow shaft upstream, and the pump is on top of it, not at the
+      bottom.
   - id: q5
     question_type: diagram_labelling
     difficulty_band: 4.5

@@ -35,12 +35,12 @@ option_lists:
   endings:
     title: Sentence endings
     options:
-      - claim more credit than they deserve.
-      - cannot afford to pay for language lessons.
-      - had previously hidden what they knew.
-      - are attracted by something other than Verrish.
-      - were generous supporters from the start.
-      - had recently learned Verrish from songs.
+      - changed their attitude because of exam results.
+      - gave in to pressure from local families.
+      - had known the language since childhood.
+      - were attracted by the teaching conditions.
+      - wanted to study the language for themselves.
+      - had picked up the language from popular songs.
 items:
   - id: q1
     question_type: sentence_endings
@@ -50,28 +50,28 @@ items:
     answer: C
     error_type: unsupported_inference
     evidence: No classes had been held in the interval, and nearly all of the additional speakers were over sixty.
-    explanation: They had spoken Verrish as children and been punished, so they already knew it. The album made them willing
-      to admit this; it did not teach them.
+    explanation: They had been punished for speaking Verrish at school, so they already knew it. The album made them
+      willing to admit this; it did not teach them.
   - id: q2
     question_type: sentence_endings
     difficulty_band: 6
-    prompt: The writer suggests that education officials
+    prompt: Officials at the education ministry probably
     option_list: endings
     answer: A
     error_type: writer_attitude
-    evidence: Its website now describes the school as “one of our proudest initiatives”.
-    explanation: The ministry calls the school its own idea, although it ignored eleven letters. It did not support the
-      school at the start.
+    evidence: took no notice until the school's examination results became the best in the region
+    explanation: The ministry became proud of the school only after its results were the best. The families' eleven
+      letters had no effect.
   - id: q3
     question_type: sentence_endings
     difficulty_band: 6.5
-    prompt: The writer suggests that many parents of today's pupils
+    prompt: Many of the parents who chose the nine schools probably
     option_list: endings
     answer: D
     error_type: unsupported_inference
     evidence: Their classes are roughly half the size of those elsewhere
-    explanation: Small classes are attractive, and parents showed no wish to learn the language. The lessons were free,
-      so cost was not the reason.
+    explanation: Small classes are attractive teaching conditions. The parents showed no wish to study Verrish, even when
+      the lessons were free.
   - id: q4
     question_type: single_choice
     difficulty_band: 6

@@ -31,16 +31,17 @@ items:
   - id: q1
     question_type: single_choice
     difficulty_band: 4.5
-    prompt: What does paragraph A suggest about Whitlock's drill?
+    prompt: What does paragraph A suggest about Whitlock?
     options:
-      - She had hardly used it.
-      - She had lent it to a neighbour.
-      - It had cost too much.
-      - It had stopped working.
+      - Her neighbours' answers gave her an idea.
+      - She opened the library soon after moving in.
+      - She often borrowed her neighbours' tools.
+      - She enjoyed doing jobs around her flat.
     answer: A
     error_type: unsupported_inference
-    evidence: Six years later, she found it at the back of a cupboard, covered in dust.
-    explanation: Dust and the back of a cupboard show that it was not being used. Nothing says that it was broken.
+    evidence: Nobody could remember using one that year. The next spring, she opened the Eastmere Tool Library
+    explanation: She opened the library just after learning that nobody used their drills. That was over six years after
+      she moved in, and her own drill was covered in dust.
   - id: q2
     question_type: single_choice
     difficulty_band: 5
@@ -58,17 +59,17 @@ items:
   - id: q3
     question_type: single_choice
     difficulty_band: 5
-    prompt: Why does Whitlock probably smile about the bank manager's warning?
+    prompt: How does Whitlock probably feel now about the bank manager's warning?
     options:
-      - It made her choose members carefully.
-      - It was meant as a joke.
-      - It helped her to save money.
-      - It turned out to be wrong.
+      - Grateful, because it made her careful
+      - Annoyed, because it delayed her plans
+      - Sorry, because she ignored it
+      - Amused, because it turned out to be wrong
     answer: D
     error_type: writer_attitude
     evidence: Of the nine thousand loans made so far, only four have not been returned.
-    explanation: Nearly every tool has come back, so the manager was wrong. There is no sign that the warning changed what
-      she did.
+    explanation: She smiles, and nearly every tool has come back, so the manager was wrong. There is no sign that the
+      warning changed what she did.
   - id: q4
     question_type: single_choice
     difficulty_band: 5
@@ -88,29 +89,29 @@ items:
     difficulty_band: 4.5
     prompt: What can we understand from paragraph D?
     options:
-      - The library closes for several weeks in winter.
-      - Most members have very large gardens.
-      - The carpet cleaner often needs repairs.
-      - Demand for some tools depends on the season.
+      - The library closes for part of the winter.
+      - Members may keep a tool for three weeks.
+      - Garden machines are repaired in December.
+      - The library owns just one carpet cleaner.
     answer: D
     error_type: unsupported_inference
-    evidence: In December, the same machines sit on the shelves.
-    explanation: People wait for garden tools from April to August, but nobody wants them in December. The tools stay on
-      the shelves because they are not needed, not because the library is shut.
+    evidence: Whitlock is saving up for a second one
+    explanation: If she is saving for “a second one”, she has only one now. Three weeks is how long members wait for a
+      tool, not how long they keep it.
   - id: q6
     question_type: single_choice
     difficulty_band: 5.5
-    prompt: Why was Len Harker probably unfriendly at first?
+    prompt: What can we understand about Len Harker?
     options:
-      - He expected to lose customers.
-      - He had not been invited to join.
-      - He disliked the noise of the tools.
-      - He had wanted the empty shop himself.
+      - He has gained business from the library.
+      - He has started to borrow tools himself.
+      - He has given the library screws and paint.
+      - He is paid to advertise the library.
     answer: A
     error_type: unsupported_inference
-    evidence: Len Harker, who owns the hardware shop across the road, refused to say good morning to her
-    explanation: He became friendly when the library brought him business, so his worry was about sales. The passage never
-      says that he wanted her shop.
+    evidence: people who borrowed a drill came to him for screws, and people who borrowed a ladder came to him for paint
+    explanation: The library's members buy screws and paint at his shop. That explains the poster; nothing says that he is
+      paid to show it.
   - id: q7
     question_type: single_choice
     difficulty_band: 5.5
@@ -130,12 +131,12 @@ items:
     difficulty_band: 5
     prompt: What does the last sentence suggest about Joe?
     options:
-      - He hopes to be given a paid job.
-      - He works too slowly.
-      - He enjoys being at the library.
-      - He often arrives late.
+      - He is in charge of closing the library.
+      - He prefers to start in the afternoon.
+      - He chooses to do more hours than he has to.
+      - He finds the questions tiring.
     answer: C
     error_type: unsupported_inference
     evidence: he is not paid, but he is usually still there, talking and laughing
-    explanation: He stays five extra hours without pay, and he is laughing, so he must like it. Nothing suggests that he
-      wants money.
+    explanation: He stays five hours longer than he needs to, without pay, and he is laughing, so it is his choice. It is
+      Whitlock who locks up.

@@ -41,17 +41,18 @@ items:
   - id: q1
     question_type: single_choice
     difficulty_band: 7.5
-    prompt: What does the reviewer imply by saying that readers who already agree will find the book “entirely convincing”?
+    prompt: What does the reviewer imply about the book's commercial success?
     options:
-      - Its critics have not read it with enough care.
-      - Its argument demands some prior knowledge.
-      - It has judged the public mood accurately.
-      - It is unlikely to persuade anyone else.
+      - It has made the author overconfident.
+      - It shows how well founded his fears are.
+      - It has brought him unwelcome publicity.
+      - It counts against the author's own case.
     answer: D
     error_type: writer_attitude
-    evidence: readers who already agree with it will find it entirely convincing
-    explanation: Convincing only those who already agree is no achievement, so this is criticism in the form of praise.
-      The book sells well, but the remark is about the weakness of its case.
+    evidence: a circumstance that its author, who maintains that nobody any longer reads books, must be finding difficult
+      to enjoy
+    explanation: A bestseller is awkward evidence for a man who says that nobody reads. That, and not publicity, is why
+      the reviewer jokes that he cannot enjoy it.
   - id: q2
     question_type: single_choice
     difficulty_band: 8
@@ -111,21 +112,21 @@ items:
   - id: q6
     question_type: multiple_choice
     difficulty_band: 8
-    prompt: Which TWO criticisms of Ashby's remedies are implied?
+    prompt: Which TWO things does the reviewer imply about Ashby in paragraph E?
     options:
-      - He has not tried to follow them himself.
-      - They have been copied from his assistant.
-      - They rely on advantages that most people lack.
-      - They would do serious harm to businesses.
-      - They do not match the scale of his diagnosis.
+      - He recommends measures that he has not tried.
+      - He has taken the credit for an employee's ideas.
+      - He has shifted a burden on to someone else.
+      - He has financial ties to large corporations.
+      - He fails to follow his own argument through.
     answers:
       - C
       - E
     error_type: unsupported_inference
     evidence: he might have been expected to propose that something be done about the corporations. He suggests leaving
       the telephone in another room.
-    explanation: He has an assistant and a spare month, and he answers a vast problem with a tiny habit. He has tried the
-      remedies, but someone else deals with the inconvenience.
+    explanation: His assistant deals with the inconvenience of his giving up email, and he blames corporations but
+      proposes nothing about them. He has tried the remedies, and no financial motive is suggested.
   - id: q7
     question_type: single_choice
     difficulty_band: 8

@@ -35,13 +35,12 @@ items:
   - id: q1
     question_type: true_false_not_given
     difficulty_band: 6
-    prompt: It is certain that rats were brought to Tern Rock by seal hunters.
+    prompt: By 1990, most of the seabird species seen by early visitors had stopped breeding on the island.
     answer: 'False'
     error_type: missed_qualifier
-    evidence: Rats probably reached Tern Rock in the 1820s, when seal hunters began to camp there, although a shipwreck
-      some twenty years earlier cannot be ruled out
-    explanation: “Probably” and “cannot be ruled out” show that the source is uncertain. Hunters are only the likeliest
-      explanation.
+    evidence: Of the fourteen species described by early visitors, five had ceased to breed on the island by 1990
+    explanation: Five out of fourteen is fewer than half. “Most” in the passage refers to the other species, which still
+      bred on the cliffs.
   - id: q2
     question_type: true_false_not_given
     difficulty_band: 6.5
@@ -62,12 +61,11 @@ items:
   - id: q4
     question_type: true_false_not_given
     difficulty_band: 6.5
-    prompt: Animal welfare groups disagreed with the aim of the project.
+    prompt: The captured ducks were held away from Tern Rock during the operation.
     answer: 'False'
     error_type: missed_qualifier
-    evidence: Animal welfare groups accepted that the birds needed protection but objected to the particular poison
-    explanation: They accepted the aim and objected only to the method. Being “opponents” does not mean that they opposed
-      everything.
+    evidence: Sixty ducks were therefore caught and kept in pens on the island until the danger had passed.
+    explanation: The pens were “on the island”. The ducks were kept away from the bait, but not away from Tern Rock.
   - id: q5
     question_type: true_false_not_given
     difficulty_band: 7

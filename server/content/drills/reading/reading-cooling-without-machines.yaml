@@ -15,12 +15,12 @@ passage:
     inside this opening is a dust screen, woven from palm fibre. Halfway down the shaft, the air passes a rack of clay jars,
     which are unglazed, so that the water they contain seeps slowly through their sides and evaporates. Cooler and therefore
     heavier, the air sinks to the foot of the tower, where a shallow basin catches any drips.
-  - From there it travels along a tunnel beneath the building. Midway between the tower and the point where it turns upwards,
-    the tunnel is packed with granite blocks; these are chilled by the night air and go on absorbing heat for most of the
-    following day. The air finally rises into the classroom at the end furthest from the tower, through a sliding grille
-    in the floor, which teachers can adjust with one foot. As it is warmed by the pupils, it drifts up to a slot in the
-    ceiling and escapes by way of a chimney. A black metal plate, fixed at the very top of the chimney, grows extremely
-    hot in the sun and so keeps air moving upwards even when there is no wind.
+  - From there it travels along a tunnel beneath the building. Midway between the tower and the point where it turns
+    upwards, the tunnel is packed with granite blocks; these are chilled by the night air and go on absorbing heat for
+    most of the following day. The air finally rises into the classroom at the end furthest from the tower, through a
+    sliding grille in the floor, which teachers can adjust with one foot. As it is warmed by the pupils, it drifts up to a
+    slot in the ceiling and escapes by way of a chimney. A black metal plate, salvaged from a lorry and fixed at the very
+    top of the chimney, grows extremely hot in the sun and so keeps air moving upwards even when there is no wind.
   - 'Measurements taken over the first two summers showed that the classroom stayed, on average, eleven degrees cooler than
     the playground. Mehran had expected teachers to mention this first when they were interviewed. In fact, what they valued
     most was the silence: in their previous schools, they had been obliged to shout over the fans. Attendance, which used
@@ -107,14 +107,13 @@ items:
   - id: q5
     question_type: diagram_labelling
     difficulty_band: 7
-    prompt: Where is the part that keeps the system working on calm days?
+    prompt: Where is the part that previously served a different purpose?
     option_list: positions
     answer: E
     error_type: missed_paraphrase
-    evidence: A black metal plate, fixed at the very top of the chimney, grows extremely hot in the sun and so keeps air
-      moving upwards even when there is no wind.
-    explanation: “Calm” means without wind, and the hot plate moves the air then. It is at the top of the chimney, not at
-      its base.
+    evidence: A black metal plate, salvaged from a lorry and fixed at the very top of the chimney
+    explanation: “Salvaged from a lorry” means that the plate was saved and reused. It is at the top of the chimney, not
+      at its base.
   - id: q6
     question_type: note_completion
     difficulty_band: 6.5

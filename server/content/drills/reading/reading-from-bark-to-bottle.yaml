@@ -10,17 +10,18 @@ passage:
     is unusual because it simply produces a new layer. This thick, light covering protects the tree from fire, a common
     danger in the region's hot summers. A cork oak is about twenty-five years old when it is first harvested, and it must
     then be left for at least nine years before the next harvest. It may live for two centuries.
-  - The harvest takes place between May and August, when the bark comes away most easily. On the land belonging to the Valdouro
-    factory, electric saws have been tested, but the workers still prefer to use axes. They must cut deeply enough to free
-    the bark without touching the living wood underneath. Afterwards, a number is painted on each trunk to record the year.
+  - The harvest takes place between May and August, when the bark comes away most easily. Using axes, workers must cut
+    deeply enough to free the bark without touching the living wood underneath. Afterwards, a number is painted on each
+    trunk to record the year. In the forest belonging to the Valdouro factory, tractors have been tested, but the workers
+    still prefer to carry the bark out on mules.
   - At the factory, the curved sheets of bark are left outdoors for six months. They used to be piled on bare earth, but
     they now rest on concrete, which keeps them cleaner. Next, the sheets are boiled for an hour. This removes dirt and
-    insects, and it also makes the cork flatter and softer. After resting for a few days, the sheets are cut into strips,
-    and bottle stoppers are punched out of them.
+    insects, and it also makes the cork flatter and softer. After resting in a cellar for a few days, the sheets are cut
+    into strips, and bottle stoppers are punched out of them.
   - Not every stopper is good enough to sell. First, cameras examine each one for cracks, at a speed that no person could
-    match. Those that pass go to a team of trained staff, who check their smell, since a single bad cork can spoil the contents
-    of a bottle. The stoppers are then printed with the customer's name. Finally, they are given a thin coat of wax so that
-    they will slide in and out easily, and they are packed in bags.
+    match. Of the factory's sixty workers, fourteen are trained to check the smell of those that pass, since a single bad
+    cork can spoil the contents of a bottle. The stoppers are then printed with the customer's name. Finally, they are
+    given a thin coat of wax so that they will slide in and out easily, and they are packed in bags.
   - Only about a quarter of the bark at Valdouro ends up as stoppers, but nothing is thrown away. The larger leftover pieces
     are broken up and pressed into floor tiles, which are popular in libraries because they reduce noise. Even the dust
     is collected and burned to heat the factory's water.
@@ -31,9 +32,9 @@ figure:
   kind: process
   title: Making stoppers at Valdouro
   steps:
-    - Bark is removed with {q1}
+    - Bark is taken out of the forest by {q1}
     - Sheets are stored on {q2}
-    - Sheets are boiled, then sliced into {q3}
+    - Sheets are boiled, then left in a {q3}
     - Stoppers are punched out
     - Damage is found by {q4}
     - Stoppers are covered with {q5}
@@ -41,13 +42,14 @@ items:
   - id: q1
     question_type: flow_chart_completion
     difficulty_band: 5.5
-    prompt: Bark is removed with ___.
+    prompt: Bark is taken out of the forest by ___.
     accepted_answers:
-      - axes
+      - mules
+      - mule
     max_word_count: 1
     error_type: keyword_match
-    evidence: electric saws have been tested, but the workers still prefer to use axes
-    explanation: The workers use axes. Saws have only been tested.
+    evidence: tractors have been tested, but the workers still prefer to carry the bark out on mules
+    explanation: The workers use mules. Tractors have only been tested, and axes are for cutting.
   - id: q2
     question_type: flow_chart_completion
     difficulty_band: 5.5
@@ -61,13 +63,14 @@ items:
   - id: q3
     question_type: flow_chart_completion
     difficulty_band: 5
-    prompt: Sheets are boiled, then sliced into ___.
+    prompt: Sheets are boiled, then left in a ___.
     accepted_answers:
-      - strips
+      - cellar
     max_word_count: 1
     error_type: missed_paraphrase
-    evidence: the sheets are cut into strips
-    explanation: “Sliced” means cut. Stoppers are made from the strips in the next step.
+    evidence: After resting in a cellar for a few days
+    explanation: “Resting” means being left for a time. The sheets are outdoors before they are boiled, and in a cellar
+      afterwards.
   - id: q4
     question_type: flow_chart_completion
     difficulty_band: 6
@@ -91,15 +94,17 @@ items:
   - id: q6
     question_type: short_answer
     difficulty_band: 5
-    prompt: What is the minimum number of years between two harvests?
+    prompt: How many people test the smell of the stoppers?
     accepted_answers:
-      - 9 (years)
-      - nine (years)
+      - 14 (people)
+      - fourteen (people)
+      - 14 workers
+      - fourteen workers
     max_word_count: 2
     allows_number: true
     error_type: number_or_date
-    evidence: it must then be left for at least nine years before the next harvest
-    explanation: “At least” gives the minimum. Twenty-five is the tree's age at its first harvest.
+    evidence: fourteen are trained to check the smell of those that pass
+    explanation: Fourteen people check the smell. Sixty is the number of workers in the whole factory.
   - id: q7
     question_type: short_answer
     difficulty_band: 6

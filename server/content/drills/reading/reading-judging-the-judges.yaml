@@ -84,32 +84,32 @@ items:
     prompt: Which TWO conclusions do the events of 2004 support?
     options:
       - The panel grew stricter as the week went on.
-      - The panel could reliably identify poor playing.
-      - The panel favoured pianists with familiar names.
-      - Chance played a large part among the better entrants.
-      - Some entrants improved between the hearings.
+      - The panel was consistent about the poorest playing.
+      - The panel was consistent about the stronger entrants.
+      - The panel could hear a recording again without realising.
+      - The panel valued technical accuracy above originality.
     answers:
       - B
       - D
     error_type: unsupported_inference
     evidence: The five or six weakest were rejected on both occasions. Of the remainder, about half of those accepted on
       one hearing were turned down on the other.
-    explanation: Decisions were consistent only for the weakest recordings. The recordings were identical and anonymous,
-      so neither improvement nor names can explain the changes.
+    explanation: Only the weakest recordings got the same verdict reliably, and opposite comments on one performance show
+      that the repetition went unnoticed. Nothing shows that the later verdicts were harsher.
   - id: q5
     question_type: single_choice
     difficulty_band: 6.5
-    prompt: Why does the writer add the words “in the same handwriting”?
+    prompt: What can be inferred about the two comments quoted in paragraph D?
     options:
-      - To suggest that a clerk had forged the comments
-      - To explain how the error came to be noticed
-      - To show that one listener gave opposite verdicts
-      - To indicate that panel members copied one another
+      - They came from jurors with opposing tastes.
+      - They refer to two pieces by one pianist.
+      - They were made by a single member of the panel.
+      - They brought the clerical error to light.
     answer: C
     error_type: unsupported_inference
     evidence: One performance was found “mechanical” on the Monday and “daringly free” on the Thursday, in the same handwriting.
-    explanation: Without these words, we might think that two people had disagreed. The clerical error was playing recordings
-      twice, not writing comments.
+    explanation: “In the same handwriting” shows that one person wrote both. They describe one performance, and we are not
+      told how the error was discovered.
   - id: q6
     question_type: single_choice
     difficulty_band: 7.5
@@ -127,18 +127,18 @@ items:
   - id: q7
     question_type: single_choice
     difficulty_band: 7
-    prompt: Which belief lies behind Qadir's proposal?
+    prompt: What would follow if Qadir's proposal were adopted?
     options:
-      - All the finalists play to the same standard.
-      - Sixty concerts are too many for a young pianist.
-      - Audiences are better judges of talent than experts are.
-      - Juries can spot excellence but cannot rank it finely.
+      - Fewer pianists would play in the final.
+      - Every finalist would be offered some concerts.
+      - The organisers would have to arrange more concerts.
+      - Success would bring a pianist fewer concerts.
     answer: D
     error_type: unsupported_inference
     evidence: they should name the three or four finalists who seem to them outstanding, and divide the engagements equally
       among them
-    explanation: She trusts jurors to choose a top group but not a single winner. She does not think that all pianists are
-      equally good.
+    explanation: The sixty engagements that now go to one winner would be shared by three or four. The total would not
+      rise, and the other finalists would still get none.
   - id: q8
     question_type: single_choice
     difficulty_band: 7

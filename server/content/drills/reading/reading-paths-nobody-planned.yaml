@@ -114,27 +114,28 @@ items:
   - id: q7
     question_type: single_choice
     difficulty_band: 7.5
-    prompt: How does paragraph E relate to paragraph D?
+    prompt: How does paragraph D relate to paragraph C?
     options:
-      - It gives further proof that the approach saves money.
-      - It identifies a weakness in the approach just described.
-      - It reports what went wrong later at Cray Fields.
-      - It explains why Haldane changed her method.
+      - It shows the same policy succeeding on another site.
+      - It presents a contrasting response to the same behaviour.
+      - It explains what caused the damage just described.
+      - It gives a further example of money being wasted on paving.
     answer: B
     error_type: detail_vs_main_idea
-    evidence: Her method has been widely praised as democratic, and it is here that some caution is needed.
-    explanation: The writer raises a general objection to Haldane's method. No later events at Cray Fields are reported.
+    evidence: The landscape architect Noor Haldane drew the obvious lesson.
+    explanation: The groundsmen fought unofficial paths, whereas Haldane waited for them and paved them. Her policy was
+      the opposite of theirs, and it saved paving.
   - id: q8
     question_type: single_choice
     difficulty_band: 7
-    prompt: Which statement best sums up the passage?
+    prompt: Which statement best sums up the writer's view of desire lines?
     options:
-      - Public spaces work best when they are not designed at all.
-      - People will break any rule that is not enforced.
-      - Planners care more about appearance than cost.
-      - Unofficial behaviour is a valuable but incomplete guide.
+      - They are the fairest guide to what the public needs.
+      - They matter chiefly because they reduce building costs.
+      - They reveal how much a society respects its rules.
+      - They raise doubts about what the designer decided.
     answer: D
     error_type: detail_vs_main_idea
     evidence: when a great many people make the same mistake, it is worth asking whether the mistake is theirs
-    explanation: The writer thinks desire lines teach us a lot but miss some people's needs. That warning rules out the
-      idea of having no design at all.
+    explanation: When many people make the same “mistake”, the fault may lie with the design. The writer denies that the
+      paths represent everyone fairly, and cost is only a detail.

@@ -75,11 +75,12 @@ items:
   - id: q6
     question_type: true_false_not_given
     difficulty_band: 5.5
-    prompt: Staff took less sick leave during the trial than before it.
+    prompt: The majority of employees said that they spent their extra day off doing jobs at home.
     answer: 'True'
     error_type: missed_paraphrase
-    evidence: days lost to illness fell by a quarter
-    explanation: “Days lost to illness” means sick leave, and it fell. The wording is different, but the fact is given.
+    evidence: most said that they used the free day for household tasks rather than for leisure
+    explanation: “Most” means the majority, and “household tasks” are jobs at home. The wording is different, but the fact
+      is given.
   - id: q7
     question_type: true_false_not_given
     difficulty_band: 6.5

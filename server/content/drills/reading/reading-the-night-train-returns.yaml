@@ -33,10 +33,10 @@ option_lists:
   endings:
     title: Sentence endings
     options:
-      - expected the cabins to sell out first.
-      - misjudged who would use the train.
+      - underestimated the demand for cheap beds.
+      - overlooked business travellers.
       - find the train too unreliable for work.
-      - refused to travel with students.
+      - set the price of privacy too high.
       - value sleep above an early arrival.
       - care most about what they will save.
 items:
@@ -57,13 +57,13 @@ items:
   - id: q2
     question_type: sentence_endings
     difficulty_band: 5.5
-    prompt: The pattern of cabin sales suggests that Nightjar's planners
+    prompt: The pattern of ticket sales suggests that Nightjar's planners
     option_list: endings
     answer: B
     error_type: unsupported_inference
-    evidence: had assumed that her customers would be students
-    explanation: The train was planned for students, but the strongest demand is from business travellers. Cabins were an
-      “afterthought”, so nobody expected them to sell out.
+    evidence: The cabins now sell out two months ahead, chiefly to people travelling for work.
+    explanation: The train was planned for students, but the strongest demand is from people travelling for work. Cheap
+      beds are left over, and cabins that sell out are not too expensive.
   - id: q3
     question_type: sentence_endings
     difficulty_band: 6
@@ -87,45 +87,46 @@ items:
   - id: q5
     question_type: single_choice
     difficulty_band: 6.5
-    prompt: What can be inferred about track repairs?
+    prompt: What can be inferred from paragraph D?
     options:
-      - They are mostly done at night.
-      - They often take longer than planned.
-      - They are paid for by Nightjar.
-      - They have become more frequent.
+      - The sleeper has more than one possible route.
+      - Nightjar contributes to the cost of track repairs.
+      - Daytime trains on the line are usually full.
+      - Nightjar has difficulty in finding night staff.
     answer: A
     error_type: unsupported_inference
     evidence: Track repairs, which are scheduled for the hours when they will inconvenience the fewest trains, regularly
       send the sleeper on long diversions.
-    explanation: Repairs happen in the quietest hours and regularly affect the sleeper, so they must be at night. It is
-      the diversions that are long, not the repairs.
+    explanation: A train can be sent on a diversion only if another route exists. Repairs and night pay are mentioned, but
+      not who pays for the repairs or any shortage of staff.
   - id: q6
     question_type: single_choice
     difficulty_band: 6
-    prompt: What does the writer suggest about Solberg's answer “next year”?
+    prompt: What does the writer suggest about Nightjar's finances?
     options:
-      - It shows that she plans to sell the firm.
-      - It should be treated with some doubt.
-      - It is based on detailed calculations.
-      - It is more cautious than it needs to be.
+      - They are healthier than Solberg admits.
+      - They have fallen short of her forecasts.
+      - They are likely to be secure within a year.
+      - They were stronger three years ago.
     answer: B
     error_type: writer_attitude
     evidence: Solberg says “next year”, as she has in each of the past three years
-    explanation: She has given the same answer before, and it has not come true. That makes her too hopeful, not too cautious.
+    explanation: She has promised for three years to cover her costs “next year”, and it has not happened. The writer
+      repeats her answer to cast doubt on it.
   - id: q7
     question_type: single_choice
     difficulty_band: 7
-    prompt: Why has Solberg probably hung the two statements side by side?
+    prompt: What does the writer suggest about the national railway in paragraph F?
     options:
-      - She is grateful for the chairman's advice.
-      - She enjoys the way they contradict each other.
-      - She needs them as evidence in a legal case.
-      - She hopes to work for the national railway one day.
+      - It is preparing to take over Nightjar.
+      - It is giving a false picture of its past.
+      - It has ordered more carriages than it needs.
+      - It has apologised for its earlier decision.
     answer: B
     error_type: writer_attitude
-    evidence: It hangs in her office, next to the former chairman's remark about museums.
-    explanation: One statement dismisses night trains, and the other claims a long belief in them. The chairman's remark
-      was not advice, and no legal case is mentioned.
+    evidence: reflects the company's “long-standing belief in overnight travel”
+    explanation: A company whose chairman said that night trains belonged in museums has no “long-standing belief” in
+      them. It admits no mistake, and no takeover is mentioned.
   - id: q8
     question_type: single_choice
     difficulty_band: 6

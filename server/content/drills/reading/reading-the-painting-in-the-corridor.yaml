@@ -32,31 +32,31 @@ items:
   - id: q1
     question_type: single_choice
     difficulty_band: 5
-    prompt: What does paragraph A suggest about the painting?
+    prompt: What can we understand about the painting when the roof leaked?
     options:
-      - The gallery thought it was unimportant.
-      - It was badly damaged by water.
-      - It was too heavy to move easily.
-      - Visitors often asked who had painted it.
+      - It was the last picture to be moved.
+      - It lost its original label.
+      - It was put in the corridor for safety.
+      - It was badly damaged by the water.
     answer: A
     error_type: unsupported_inference
     evidence: staff carried every other picture to safety before anyone remembered it
-    explanation: It hung by the toilets, was not in the guidebook and was forgotten. It was moved last because nobody thought
-      of it, not because of its weight.
+    explanation: Staff took “every other picture” first, so this one was last. It was already in the corridor, and no
+      damage is mentioned.
   - id: q2
     question_type: single_choice
     difficulty_band: 5
-    prompt: Why did Ferro probably telephone so late at night?
+    prompt: Why had the painter probably not been identified before 2019?
     options:
-      - She had promised to finish that day.
-      - She felt that her news could not wait.
-      - She needed to borrow a book.
-      - She had damaged a corner of the picture.
+      - He was missing from the reference books.
+      - His initials could not be seen.
+      - The picture was unlike his other works.
+      - The label named another artist.
     answer: B
     error_type: unsupported_inference
-    evidence: although it was nearly midnight, she telephoned the gallery's director at home
-    explanation: She had just found the initials of a famous painter. She removed only dirt from the corner, so there was
-      no damage.
+    evidence: she removed some brown dirt from one corner and saw the letters
+    explanation: The letters of his name were under the dirt until Ferro cleaned it off. The label named no artist, and we
+      are not told what his other works look like.
   - id: q3
     question_type: single_choice
     difficulty_band: 5.5
@@ -75,31 +75,31 @@ items:
   - id: q4
     question_type: single_choice
     difficulty_band: 5
-    prompt: What can we understand about the gallery today?
+    prompt: How long does the gallery now take to receive two hundred visitors?
     options:
-      - It closes at lunchtime.
-      - It limits the number of visitors.
-      - It is much busier than before.
-      - It has raised its ticket prices.
+      - About a week
+      - About two days
+      - About half a day
+      - About half an hour
     answer: C
     error_type: unsupported_inference
     evidence: the gallery received about two hundred visitors a week. It now receives that many before lunch.
-    explanation: A week's visitors now come in one morning. “Before lunch” shows how quickly they arrive, not when the gallery
-      closes.
+    explanation: “That many” means two hundred, and “before lunch” means in one morning. A week is how long it took in the
+      past.
   - id: q5
     question_type: single_choice
     difficulty_band: 6.5
-    prompt: What does the writer suggest about the art critic?
+    prompt: Why does the writer mention the art critic's monthly visits?
     options:
-      - He does not visit the gallery often enough.
-      - He is the reason that so many people now visit.
-      - He had always known who painted the picture.
-      - He admired the picture only once it was famous.
+      - To show that his opinion can be trusted
+      - To praise his loyalty to the gallery
+      - To explain how he heard the news first
+      - To raise doubts about what he has written
     answer: D
     error_type: writer_attitude
     evidence: He has been visiting the gallery every month for twenty-five years and had never mentioned it before.
-    explanation: He says nobody could miss its quality, but he seems to have missed it himself. If he had known the truth,
-      he would surely have written about it.
+    explanation: He says that nobody could miss its quality, but he seems to have missed it himself for twenty-five years.
+      His many visits weaken his claim instead of supporting it.
   - id: q6
     question_type: single_choice
     difficulty_band: 5.5
@@ -131,14 +131,14 @@ items:
   - id: q8
     question_type: single_choice
     difficulty_band: 6
-    prompt: What does Edna Pike probably miss?
+    prompt: What can we understand about Edna Pike?
     options:
-      - Talking to visitors in the corridor
-      - Having a warm place to sit during her break
-      - Eating her lunch with Lucia Ferro
-      - Spending time alone with the painting
+      - She had guessed that the painting was valuable.
+      - She misses a colleague who has become famous.
+      - She dislikes the extra work that the crowds make.
+      - She gave up some comfort to be near the painting.
     answer: D
     error_type: unsupported_inference
-    evidence: But we used to have such nice quiet lunches together.
-    explanation: “Her” is the girl in the picture, which hung in the corridor where Edna chose to eat. She is not talking
-      about a real colleague.
+    evidence: she always used to eat her sandwiches on the bench in the corridor, although the staff room was warmer
+    explanation: She chose the colder corridor, where the picture hung. “Her” is the girl in the picture, not a real
+      colleague.

@@ -39,12 +39,12 @@ items:
   - id: q1
     question_type: yes_no_not_given
     difficulty_band: 6.5
-    prompt: People who protest about losing their parking deserve to be ridiculed.
+    prompt: People who protest about losing their parking have little reason to feel let down.
     answer: 'No'
     error_type: writer_attitude
-    evidence: It is fashionable among planners to laugh at such people, but I think this is a mistake.
-    explanation: Planners laugh at them, but the writer calls that a mistake. The writer opposes their demand while respecting
-      their feelings.
+    evidence: they are entitled to be upset when it is withdrawn
+    explanation: They relied on an official promise and are “entitled to be upset”. The writer opposes their demand while
+      respecting their feelings.
   - id: q2
     question_type: yes_no_not_given
     difficulty_band: 7.5
@@ -74,12 +74,13 @@ items:
   - id: q5
     question_type: yes_no_not_given
     difficulty_band: 6.5
-    prompt: Councils should aim to raise as much money as possible from parking.
+    prompt: Money from parking meters is best used to fund services for the whole town.
     answer: 'No'
     error_type: writer_attitude
-    evidence: I distrust councils that treat parking chiefly as a source of income
-    explanation: The writer wants the lowest price that keeps spaces available. Supporting charges is not the same as wanting
-      the most income.
+    evidence: The town of Ardle has shown a better way. Everything collected from its meters is spent in the street where
+      it was raised
+    explanation: The writer calls it “a better way” to spend the money in the street that raised it, and warns against
+      letting a council's budget depend on it.
   - id: q6
     question_type: yes_no_not_given
     difficulty_band: 7.5

@@ -61,20 +61,21 @@ items:
   - id: q3
     question_type: yes_no_not_given
     difficulty_band: 8
-    prompt: Senior researchers obtain null results as frequently as their junior colleagues do.
+    prompt: Editors are more willing to accept null results from senior researchers than from junior ones.
     answer: Not Given
     error_type: false_vs_not_given
-    evidence: the pattern was just as pronounced among senior figures
-    explanation: The “pattern” is failing to write up null results. How often each group obtains such results is never discussed.
+    evidence: the pattern was just as pronounced among senior figures whose careers no editor could have harmed
+    explanation: Editors could not harm senior figures' careers, but that says nothing about whose papers they prefer. The
+      “pattern” is failing to write up null results.
   - id: q4
     question_type: yes_no_not_given
     difficulty_band: 8
-    prompt: Openness about a badly designed experiment makes its null result scientifically useful.
+    prompt: Ideally, all honestly reported null results would be published.
     answer: 'No'
     error_type: missed_qualifier
-    evidence: the second kind of failure is no more informative for being candidly reported
-    explanation: “No more informative for being candidly reported” means that honesty adds no value to it. The writer's
-      general support for openness makes Yes tempting.
+    evidence: Nor should we wish every such finding into print.
+    explanation: The writer does not want “every” such finding published, because a clumsy experiment teaches nothing,
+      however honest the report. The writer's general support for openness makes Yes tempting.
   - id: q5
     question_type: yes_no_not_given
     difficulty_band: 8

@@ -105,28 +105,28 @@ items:
   - id: q7
     question_type: single_choice
     difficulty_band: 6
-    prompt: What point does the example of the bicycle support?
+    prompt: Why does the writer mention shops and pubs?
     options:
-      - Customers prefer products from abroad.
-      - European factories have become more efficient.
-      - Small goods are the cheapest to transport.
-      - Making one product can involve many places.
+      - To show what attracted workers to the ports
+      - To show how the old docks found new uses
+      - To explain why city ports had no room to grow
+      - To show that the losses went beyond dock workers
     answer: D
     error_type: detail_vs_main_idea
-    evidence: A bicycle sold in Europe today may contain parts from a dozen countries
-    explanation: The bicycle shows production divided between countries. It is sold in Europe, but nothing is said about
-      European factories.
+    evidence: the shops, pubs and small factories that depended on them declined as well
+    explanation: They show that the harm went beyond the dock workers themselves. The ports did lack land, but the shops
+      are not given as the reason.
   - id: q8
     question_type: single_choice
     difficulty_band: 6.5
-    prompt: Which subtitle best suits the whole passage?
+    prompt: Which statement best expresses the writer's overall view of the container?
     options:
-      - The life and career of a businessman
-      - A simple idea with far-reaching consequences
-      - How the world's great ports were rebuilt
-      - An invention that failed to keep its promise
+      - It owed its success to one man's determination.
+      - It changed industry even more than it changed ports.
+      - Its benefits were outweighed by the jobs it destroyed.
+      - Its savings have come mainly from ever larger ships.
     answer: B
     error_type: detail_vs_main_idea
     evidence: The deepest effects, though, were felt far from the coast.
-    explanation: The passage follows the box and its effects on ports, jobs and factories. McLean's career takes up only
-      one paragraph.
+    explanation: The “deepest effects” were on factories, far from the coast. Committees mattered as much as McLean, and
+      the writer never says that the lost jobs outweighed the gains.

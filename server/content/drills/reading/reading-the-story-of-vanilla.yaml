@@ -101,27 +101,28 @@ items:
   - id: q7
     question_type: single_choice
     difficulty_band: 5.5
-    prompt: Why does the writer mention growers sleeping in their fields?
+    prompt: Why does the writer mention an ordinary biscuit?
     options:
-      - To show how valuable the crop had become
-      - To describe an old local tradition
-      - To show that the storm had destroyed their homes
-      - To explain how they check the flowers so early
+      - To show that factory flavour is often good enough
+      - To show how real vanilla improves simple food
+      - To show that real vanilla has become cheap
+      - To warn that food labels can be wrong
     answer: A
     error_type: detail_vs_main_idea
-    evidence: some growers slept in their fields to protect it from thieves
-    explanation: Vanilla was so expensive that it needed guarding. The storm damaged the crop, but homes are not mentioned.
+    evidence: In an ordinary biscuit, though, few people can tell the difference.
+    explanation: In a biscuit, most people cannot tell factory flavour from real vanilla. The real pod smells richer, but
+      the example shows that this does not always matter.
   - id: q8
     question_type: single_choice
     difficulty_band: 6
     prompt: Which subtitle best suits the whole passage?
     options:
-      - Why Mexico lost interest in a famous plant
-      - The boy who made a fortune from a flower
-      - The difficult history of a familiar flavour
-      - How to tell real food from a copy
+      - How scientists rescued a rare plant
+      - How one crop made its growers rich
+      - Why a crop is so hard to supply
+      - Why a flavour went out of fashion
     answer: C
     error_type: detail_vs_main_idea
     evidence: Even with this technique, vanilla requires an enormous amount of labour.
-    explanation: The passage covers the problems of producing vanilla over several centuries. Albius appears in only one
-      paragraph, and he died poor.
+    explanation: The passage covers the problems of producing vanilla over several centuries. The solution did not come
+      from a scientist, and growers can never be sure of their income.

@@ -125,15 +125,15 @@ items:
   - id: q8
     question_type: single_choice
     difficulty_band: 7
-    prompt: What is the writer's main purpose?
+    prompt: Which statement best sums up the writer's view of bogs?
     options:
-      - To show why a despised landscape deserves to be kept
-      - To compare conservation policies in several countries
-      - To argue that forests receive too much protection
-      - To blame farmers for destroying ancient evidence
+      - Their importance lies in what they store.
+      - Their chief value is as a home for rare wildlife.
+      - They can be saved only if farming on them ends.
+      - They soon recover once they are protected.
     answer: A
     error_type: detail_vs_main_idea
     evidence: Peatlands cover only about three per cent of the world's land, yet they hold more carbon than the trees of
       all its forests.
-    explanation: The passage moves from dislike of bogs to their value and their repair. Forests are only a comparison,
-      and the writer is sympathetic to farmers.
+    explanation: Bogs store both a record of the past and a vast amount of carbon. Wildlife is only a detail, recovery is
+      slow, and some farming can continue on wet ground.

@@ -33,12 +33,12 @@ items:
   - id: q1
     question_type: true_false_not_given
     difficulty_band: 5
-    prompt: Thorne bought her first thermometer with her own money.
+    prompt: Thorne was still at school when she began to record the temperature.
     answer: 'False'
     error_type: missed_paraphrase
-    evidence: Agnes Thorne was given a thermometer by her uncle
-    explanation: It was a birthday present, so she did not buy it. Money is not mentioned, but the gift makes the statement
-      impossible.
+    evidence: She had left school at twelve
+    explanation: She began the day after her fifteenth birthday, and she had left school at twelve. The two ages make the
+      statement impossible.
   - id: q2
     question_type: true_false_not_given
     difficulty_band: 5.5
@@ -67,12 +67,12 @@ items:
   - id: q5
     question_type: true_false_not_given
     difficulty_band: 5.5
-    prompt: The notebooks were found by chance.
+    prompt: The notebooks were found during work on a building.
     answer: 'True'
     error_type: missed_paraphrase
     evidence: The new owners came across them while repairing the roof
-    explanation: To “come across” something is to find it without looking for it. The phrase “by chance” is not used, but
-      the idea is given.
+    explanation: To “come across” something is to find it, and “repairing the roof” is work on a building. The words are
+      different, but the idea is given.
   - id: q6
     question_type: true_false_not_given
     difficulty_band: 5.5

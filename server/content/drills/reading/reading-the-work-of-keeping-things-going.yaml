@@ -117,29 +117,28 @@ items:
   - id: q7
     question_type: single_choice
     difficulty_band: 8
-    prompt: What distinction is drawn between “achievements” and “undertakings”?
+    prompt: Which point do the valve and the window in paragraph F illustrate?
     options:
-      - Real results and empty promises
-      - Private ambitions and public services
-      - Finished acts and continuing commitments
-      - Beautiful buildings and merely practical ones
+      - Minor components are usually the first to fail.
+      - Builders often depart from the plans they are given.
+      - Future costs are settled without anyone noticing.
+      - Architects knowingly put appearance before access.
     answer: C
     error_type: detail_vs_main_idea
-    evidence: Those that were would be conceived less as achievements than as undertakings, which is what they have always
-      been.
-    explanation: An achievement is complete, while an undertaking is a duty that goes on. “Handsome projects” are mentioned,
-      but the contrast is not about beauty.
+    evidence: most of that later expenditure is fixed, unwittingly, at the drawing board
+    explanation: Both are design choices that make later work expensive. “Unwittingly” shows that the designers do not
+      realise this, so they are not making a deliberate sacrifice.
   - id: q8
     question_type: single_choice
     difficulty_band: 8
     prompt: Which best describes the development of the argument?
     options:
-      - It traces a decline and identifies when it began.
-      - It compares two professions and decides in favour of one.
+      - It defines a problem, weighs two remedies and combines them.
+      - It exposes a failing, assigns blame and endorses a campaign.
       - It examines a bias, resists its opposite and proposes a test.
-      - It states a theory, finds evidence against it and abandons it.
+      - It states a theory, answers its critics and makes a prediction.
     answer: C
     error_type: detail_vs_main_idea
     evidence: The more useful conclusion concerns the moment before anything exists.
     explanation: The writer explains our neglect of maintenance, refuses to worship it, and suggests a question for new
-      projects. The disagreement with the movement limits the argument but does not abandon it.
+      projects. The writer parts company with the repair movement instead of endorsing it.

@@ -98,14 +98,14 @@ items:
     question_type: summary_completion
     difficulty_band: 7.5
     heading: Identifying the ship and its trade
-    prompt: The first estimate of the wreck's age was overturned by the ___ in its timber.
+    prompt: The find that suggested too early a date may have been carried as a ___.
     accepted_answers:
-      - (growth) rings
+      - keepsake
     max_word_count: 2
     error_type: keyword_match
-    evidence: the growth rings in the hull planking subsequently showed that the trees had still been standing in 1511
-    explanation: The rings proved that the ship was later than the 1470s. The coins gave the first estimate and did not
-      overturn it.
+    evidence: The purse is now thought to have been a keepsake
+    explanation: The purse of coins gave the early date, and it may have been a “keepsake”, something kept for its
+      memories. The growth rings corrected the date.
   - id: q6
     question_type: summary_completion
     difficulty_band: 8

@@ -117,12 +117,12 @@ items:
     difficulty_band: 5
     prompt: What is the main purpose of the passage?
     options:
-      - To explain why some regions get so little rain
-      - To describe how a village solved a problem
-      - To tell the life story of a teacher
-      - To compare different kinds of net
+      - To persuade all dry regions to copy an idea
+      - To describe the experience of one community
+      - To report the results of a scientific experiment
+      - To compare several ways of collecting water
     answer: B
     error_type: detail_vs_main_idea
     evidence: Today there are thirty nets, and daily life is very different.
-    explanation: The passage moves from a water problem to its solution and results. The teacher is important, but we learn
-      almost nothing about her life.
+    explanation: The passage follows one village from its water problem to the solution and its results. It warns that the
+      idea does not work everywhere.

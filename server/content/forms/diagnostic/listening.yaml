@@ -56,7 +56,17 @@ groups:
         criterion: listening_distractors
         difficulty_band: 5
         prompt: 'Date of party: ___ May'
-        accepted_answers: ['22', (the) 22nd, twenty-second]
+        accepted_answers:
+          - 22
+          - (the) 22nd
+          - twenty-second
+          - twenty second
+          - 22 May
+          - 22nd May
+          - May 22
+          - May 22nd
+          - Saturday 22
+          - Saturday 22nd
         max_word_count: 1
         allows_number: true
         error_type: missed_correction
@@ -261,7 +271,7 @@ groups:
         criterion: listening_detail_and_spelling
         difficulty_band: 5
         prompt: The students have results for ___ people.
-        accepted_answers: ['54', fifty-four]
+        accepted_answers: [54, fifty-four, fifty four, 54 people]
         max_word_count: 1
         allows_number: true
         error_type: number_or_date
@@ -271,15 +281,15 @@ groups:
         question_type: single_choice
         criterion: listening_paraphrase
         difficulty_band: 6
-        prompt: Which sound had the greatest effect on memory?
+        prompt: Which sound did Hannah think would disturb people most?
         options:
-          - Speech
+          - Passing vehicles
           - Music
-          - Road traffic
+          - Conversation
         answer: A
         error_type: missed_paraphrase
-        evidence: Scores only really fell when people could overhear someone chatting.
-        explanation: “Someone chatting” is speech, and it made scores fall. Hannah expected traffic to be worst, but it had little effect.
+        evidence: I'd expected traffic noise to be the most harmful
+        explanation: “Traffic” means vehicles, and “I’d expected” gives her prediction. Conversation really had the greatest effect, but she had not predicted that.
       - id: q3
         question_type: single_choice
         criterion: listening_distractors

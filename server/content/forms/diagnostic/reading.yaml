@@ -4,10 +4,11 @@ groups:
     time_limit_seconds: 720
     introduction: Read the passage and answer the questions. The people and places named in this passage are invented.
     passage:
-      - For almost thirty years, the fastest way to send a message from Orrin Island was by bird. The mail boat called only
-        once a week, so in 1882 the island's schoolteacher, Edith Marrow, began using her pigeons to carry notes to her
-        sister on the mainland. When she offered to send messages for her neighbours too, she expected two or three a month.
-        In the first week alone, she was given ninety. Within a year, she had left the school to run the service full time.
+      - For almost thirty years, the fastest way to send a message from Orrin Island was by bird. The mail boat called
+        only once a week, so in 1882 the island's schoolteacher, Edith Marrow, began using her pigeons to carry notes to
+        her sister on the mainland. Pigeons fly back to their home, so the birds were raised there and brought over by
+        boat. When she offered to send messages for her neighbours too, she expected two or three a month. In the first
+        week alone, she was given ninety. Within a year, she had left the school to run the service full time.
       - Every young pigeon was prepared in the same way. First, it was allowed to fly freely around its home for a few weeks.
         Next, it was carried a short distance in a basket and set free. Fishermen then took it out to sea, a little further
         each time. Finally, it made the whole journey of eighty kilometres. The fishermen were paid for their help at the
@@ -147,18 +148,18 @@ groups:
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 5
-        prompt: What does the behaviour of the wool traders suggest?
+        prompt: What can we understand about the second pigeon service?
         options:
-          - They wanted to start a service of their own.
-          - Safe delivery mattered more to them than price.
-          - They were selling less wool than before.
-          - They were close friends of Marrow's family.
+          - It was started by a group of wool traders.
+          - It took business from Marrow for a time.
+          - It forced Marrow to lower her prices.
+          - It used birds that Marrow had trained.
         answer: B
         error_type: unsupported_inference
         evidence: charged half as much, but its birds often got lost. The traders tried it for a month and then all went
           back to Marrow.
-        explanation: They chose to pay twice as much for birds that did not get lost. Nothing says that they went back out
-          of friendship.
+        explanation: The traders “went back” to Marrow after a month, so she had lost their business during that month.
+          Nothing says that she changed her prices.
   - id: diagnostic-reading-2
     title: Behind the gallery walls
     time_limit_seconds: 720
@@ -293,17 +294,17 @@ groups:
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 7
-        prompt: What does the writer imply by imagining a committee in 1950?
+        prompt: What can be inferred about the seabird skins?
         options:
-          - Scientists should decide what is kept.
-          - Museums were more careless in the past.
-          - An object's future usefulness is hard to predict.
-          - The skins had already begun to decay.
+          - They were gathered in order to study the birds' diet.
+          - A committee once recommended disposing of them.
+          - Their later use relied on details noted by the collectors.
+          - They survived because they were so rarely handled.
         answer: C
         error_type: unsupported_inference
-        evidence: any committee asked in 1950 to identify dispensable material would surely have begun with them
-        explanation: The committee would have thrown away the very things that later proved valuable. This is because nobody
-          could foresee their use, not because people were careless.
+        evidence: the labels, which gave the date and place of capture, would allow her to chart marine pollution
+        explanation: Without the dates and places on the labels, the mercury could not have been charted. The committee is
+          only imagined, and the collectors cared only about classification.
       - id: q9
         question_type: single_choice
         criterion: reading_inference

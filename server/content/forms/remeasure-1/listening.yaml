@@ -62,7 +62,7 @@ groups:
         criterion: listening_distractors
         difficulty_band: 4
         prompt: 'Plot number: ___'
-        accepted_answers: [twenty-four, '24']
+        accepted_answers: [twenty-four, 24, twenty four, number 24, plot 24]
         max_word_count: 1
         allows_number: true
         error_type: missed_correction
@@ -86,7 +86,7 @@ groups:
         criterion: listening_detail_and_spelling
         difficulty_band: 5.5
         prompt: The annual rent is £___.
-        accepted_answers: ['72', £72, seventy-two]
+        accepted_answers: [72, £72, 72 pounds, (£)72.00, seventy-two (pounds), seventy two (pounds)]
         max_word_count: 1
         allows_number: true
         error_type: number_or_date
@@ -98,13 +98,13 @@ groups:
         difficulty_band: 4
         prompt: What does the woman say about the tools?
         options:
-          - They are free to use.
-          - They are all new.
-          - They can be taken home.
+          - There are a lot of them.
+          - They are cheap to hire.
+          - Members can take them home.
         answer: A
         error_type: missed_paraphrase
-        evidence: you don't have to pay anything to use them
-        explanation: “You don’t have to pay anything” means they are free. She tells him not to take them home.
+        evidence: We keep plenty in the shed
+        explanation: “Plenty” means a lot. The tools are free, so nobody hires them, and she tells him not to take them home.
       - id: q6
         question_type: single_choice
         criterion: listening_distractors
@@ -186,28 +186,28 @@ groups:
         question_type: single_choice
         criterion: listening_distractors
         difficulty_band: 6.5
-        prompt: The ants measure distance mainly by monitoring
+        prompt: Which clue to distance may the ants use, but only slightly?
         options:
-          - how much energy they use.
-          - the strides that they take.
-          - the movement of the scenery.
+          - The amount of energy they spend
+          - The movement of the scenery
+          - The number of steps they take
         answer: B
         error_type: keyword_match
-        evidence: What they chiefly keep track of is their steps.
-        explanation: “Chiefly” means mainly, and steps are strides. Energy was an old idea, and scenery matters mostly to bees.
+        evidence: Honey bees rely on the scenery flowing past their eyes, and in these ants that plays a minor part at best.
+        explanation: Scenery “plays a minor part at best”. The idea about energy was tested and rejected, and steps are the main clue.
       - id: q3
         question_type: single_choice
         criterion: listening_paraphrase
         difficulty_band: 6.5
-        prompt: What did the ants with altered legs do?
+        prompt: What did researchers do to the ants that they caught at a feeder?
         options:
-          - They travelled too far.
-          - They set off the wrong way.
-          - They moved more cautiously.
+          - They made them taller.
+          - They gave them loads to carry.
+          - They put them beyond the nest.
         answer: A
         error_type: missed_paraphrase
-        evidence: those animals marched confidently past the nest before they began to look for it
-        explanation: Marching past the nest means going too far. Their direction was right, and “confidently” is the opposite of cautiously.
+        evidence: lengthened their legs by attaching pig bristles with glue
+        explanation: Lengthening their legs made the ants taller. Weights belonged to another test, and the ants walked past the nest by themselves.
       - id: q4
         question_type: sentence_completion
         criterion: listening_following_structure
@@ -222,15 +222,15 @@ groups:
         question_type: single_choice
         criterion: listening_paraphrase
         difficulty_band: 8
-        prompt: What weakness of the ants’ system does the lecturer describe?
+        prompt: What does an ant do if it misses the nest?
         options:
-          - It is least reliable early in a trip.
-          - It fails on slippery ground.
-          - Its errors are cumulative.
+          - It doubles back along its own path.
+          - It patrols a circuit of fixed size.
+          - It spirals progressively outwards.
         answer: C
         error_type: missed_paraphrase
-        evidence: a slip which is trivial near the start of an outing is carried forward and added to by every later one
-        explanation: A “slip” is an error, and errors that are added together are cumulative. Near the start they are still small.
+        evidence: It runs in loops, which grow steadily wider.
+        explanation: Loops that “grow steadily wider” form a spiral, not a fixed circuit. The lecturer says that the ant does not retrace its route.
       - id: q6
         question_type: sentence_completion
         criterion: listening_detail_and_spelling

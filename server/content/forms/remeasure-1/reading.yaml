@@ -80,6 +80,11 @@ groups:
           - (a) hotel
           - in a hotel
           - (in) hotels
+          - at a hotel
+          - (in) the hotel
+          - at the hotel
+          - in hotel
+          - at hotels
         max_word_count: 3
         error_type: wrong_location
         evidence: patients also had to pay for a night in a hotel
@@ -99,17 +104,17 @@ groups:
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 5.5
-        prompt: Why did few fishermen probably visit the clinic at first?
+        prompt: What can we understand from paragraph C?
         options:
-          - They were healthier than other islanders.
-          - They did not trust the new doctor.
-          - They were working when it was open.
-          - They could not afford the treatment.
+          - Fishermen are healthier than other islanders.
+          - The larger islands get more frequent visits.
+          - Care for teeth is harder to get in winter.
+          - The clinic closes during the music festival.
         answer: C
         error_type: unsupported_inference
-        evidence: When evening hours were introduced, the waiting area was suddenly full of them.
-        explanation: They came as soon as the hours changed, so the time was the problem. If they were simply healthier,
-          they would not have come in the evening either.
+        evidence: It carries a doctor and two nurses all year, and a dentist joins them in summer.
+        explanation: The dentist is on board only in summer. Every island gets two visits a month, and the fishermen came
+          as soon as the hours suited them.
       - id: q8
         question_type: single_choice
         criterion: reading_inference
@@ -212,17 +217,17 @@ groups:
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 6.5
-        prompt: What does the writer imply about officials who use vague phrases?
+        prompt: How does the writer regard the claim that people are uncomfortable with numbers?
         options:
-          - They wish to prevent public panic.
-          - They do not understand statistics themselves.
-          - They are right to avoid using numbers.
-          - They are protecting themselves from blame.
+          - As a problem that education could solve
+          - As a finding of Kolb's experiments
+          - As a fair reason for preferring words
+          - As a cover for a different motive
         answer: D
         error_type: writer_attitude
         evidence: a person who has announced a real possibility can never be shown to have been mistaken
-        explanation: The writer thinks the real attraction is never being proved wrong. Discomfort with numbers is the officials'
-          excuse, and it is about the public.
+        explanation: The writer calls it “the usual defence”, then suggests that the real attraction of vague words is
+          never being proved wrong. Kolb's volunteers used numbers well.
       - id: q6
         question_type: single_choice
         criterion: reading_inference
@@ -244,15 +249,15 @@ groups:
         difficulty_band: 6.5
         prompt: What is the main point of paragraph B?
         options:
-          - Towns spend too much on treating roads.
-          - Experts seldom test their own predictions.
-          - Instinct is a poor guide to winter weather.
-          - Admitting uncertainty can help to preserve trust.
+          - People need practice before they can use probabilities.
+          - A few errors destroy confidence in any kind of forecast.
+          - More accurate forecasts would save towns money.
+          - A common worry among experts seems to be mistaken.
         answer: D
         error_type: detail_vs_main_idea
-        evidence: went on consulting the forecast after it had let them down
-        explanation: People who were told the probability kept using the forecast, so the experts' fear was mistaken. Roads
-          and instinct are details of the experiment.
+        evidence: That fear is widespread among experts, but it has not stood up well to investigation.
+        explanation: The experiment is there to show that admitting doubt does not drive people away. Only those given a
+          single figure lost confidence, and money is a detail.
       - id: q8
         question_type: single_choice
         criterion: reading_main_ideas

@@ -59,7 +59,7 @@ groups:
         criterion: listening_detail_and_spelling
         difficulty_band: 4
         prompt: This year there are ___ runners.
-        accepted_answers: ['650']
+        accepted_answers: [650, 650 runners, six hundred (and) fifty]
         max_word_count: 1
         allows_number: true
         error_type: number_or_date
@@ -205,12 +205,12 @@ groups:
         question_type: sentence_completion
         criterion: listening_detail_and_spelling
         difficulty_band: 6.5
-        prompt: The workers spoke more freely after seeing some ___.
-        accepted_answers: [(old) photographs, (old) photos]
-        max_word_count: 2
+        prompt: The workers said little when asked about pay and ___.
+        accepted_answers: [accidents]
+        max_word_count: 1
         error_type: singular_plural
-        evidence: once Leah brought out some old photographs, we could hardly stop them talking
-        explanation: The photographs started them talking, and the word is plural. The prepared questions got only short replies.
+        evidence: We'd prepared questions on wages and accidents, and got very short replies.
+        explanation: “Wages” are pay, so the other topic is “accidents”, which is plural and has a double C. The photographs made people talk more.
       - id: q3
         question_type: single_choice
         criterion: listening_paraphrase

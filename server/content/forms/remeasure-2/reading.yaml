@@ -73,6 +73,8 @@ groups:
         prompt: To prevent falls, the council made the town's ___ easier to see.
         accepted_answers:
           - (public) steps
+          - steps' edges
+          - step edges
         max_word_count: 2
         error_type: missed_paraphrase
         evidence: the council painted the edges of all public steps white
@@ -115,17 +117,17 @@ groups:
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 5.5
-        prompt: What does Rosa Lind's second letter suggest?
+        prompt: What can we understand about Rosa Lind today?
         options:
-          - She has changed her view of the plan.
-          - She wants a longer festival.
-          - She is still afraid of burglars.
-          - She thinks the council ignored her.
+          - She would like more darkness near her home.
+          - She would like the festival to last longer.
+          - She is worried about the safety of her shop.
+          - She thinks that the council ignored her.
         answer: A
         error_type: writer_attitude
         evidence: This time, she asked whether the lamp outside her house could be switched off an hour earlier.
-        explanation: She once led the protest, and now she asks for more darkness. Someone afraid of burglars would want
-          more light.
+        explanation: She asks for her lamp to go off earlier, so she wants more darkness. Her protest against the plan was
+          years ago.
   - id: remeasure-2-reading-2
     title: Who invented it?
     time_limit_seconds: 600
@@ -217,13 +219,12 @@ groups:
         question_type: yes_no_not_given
         criterion: reading_evaluating_statements
         difficulty_band: 8
-        prompt: If an invention is inevitable, the person who achieves it first makes no real difference.
+        prompt: The chief fault of the heroic account of invention is its unfairness to those it leaves out.
         answer: 'No'
         error_type: missed_qualifier
-        evidence: to say that something would have been invented anyway is not to say when, and to a farmer whose crop was
-          rotting, a delay of even two seasons was hardly a detail
-        explanation: The writer argues that timing matters, so the individual does make a difference. It is Nwosu who comes
-          close to the view in the statement.
+        evidence: The real objection to the heroic account is practical.
+        explanation: 'The writer describes people who were left out, but says that the “real objection” is practical: the
+          account leads governments to spend money badly.'
       - id: q5
         question_type: single_choice
         criterion: reading_inference

@@ -82,21 +82,21 @@ groups:
         question_type: single_choice
         criterion: listening_paraphrase
         difficulty_band: 4
-        prompt: What does the farmer say about the working day?
+        prompt: What does the farmer say about the working hours?
         options:
-          - It starts early.
-          - It finishes late.
-          - It is longer at weekends.
+          - The afternoons are free.
+          - They change every week.
+          - Saturdays are included.
         answer: A
         error_type: missed_paraphrase
-        evidence: We begin at five, when the sun is coming up and most people are still in bed.
-        explanation: Beginning when most people are in bed means starting early. Work ends by lunchtime, and there is none at weekends.
+        evidence: But you finish by lunchtime, and you never work at weekends.
+        explanation: Finishing “by lunchtime” means that there is no work in the afternoon. Nobody works at weekends.
       - id: q5
         question_type: sentence_completion
         criterion: listening_detail_and_spelling
         difficulty_band: 5.5
         prompt: The hourly pay is £___.
-        accepted_answers: ['13.60', £13.60, '13.6']
+        accepted_answers: [13.60, £13.60, 13.6, £13.6, 13.60 pounds, thirteen (pounds) sixty]
         max_word_count: 1
         allows_number: true
         error_type: number_or_date
@@ -167,15 +167,15 @@ groups:
         question_type: single_choice
         criterion: listening_paraphrase
         difficulty_band: 6.5
-        prompt: According to the lecturer, customer loyalty depends on
+        prompt: According to the lecturer, managers usually see a queue as
         options:
-          - the actual length of a wait.
-          - the way managers treat people.
-          - the perceived length of a wait.
+          - a sign of popularity.
+          - a threat to customer loyalty.
+          - a matter of numbers.
         answer: C
         error_type: missed_paraphrase
-        evidence: how long they feel they've waited are only loosely connected, and it's the second that decides whether they come back
-        explanation: “Whether they come back” is loyalty, and “the second” is how long they feel they have waited, not the real time.
+        evidence: Managers tend to treat a queue as a problem of arithmetic.
+        explanation: “A problem of arithmetic” is a matter of numbers. Whether customers come back is the lecturer’s own concern.
       - id: q2
         question_type: sentence_completion
         criterion: listening_detail_and_spelling
@@ -190,15 +190,15 @@ groups:
         question_type: single_choice
         criterion: listening_distractors
         difficulty_band: 6.5
-        prompt: What reduced complaints at the clinic?
+        prompt: Which measure did the clinic consider but never introduce?
         options:
-          - An information display
-          - An extra member of staff
+          - An additional employee
+          - Free refreshments
           - A television
         answer: A
         error_type: keyword_match
-        evidence: a screen showing likely waiting times made that unnecessary
-        explanation: The screen with waiting times worked. The television had no effect, and the receptionist was never hired.
+        evidence: They had been about to hire another receptionist when a screen showing likely waiting times made that unnecessary.
+        explanation: “Had been about to hire” shows that the receptionist was never hired. Drinks and a television were both tried, although they had no effect.
       - id: q4
         question_type: single_choice
         criterion: listening_paraphrase

@@ -116,16 +116,18 @@ groups:
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 4
-        prompt: How do several local fishermen now seem to feel about the project?
+        prompt: What can we understand about the fishermen who carry shells to the reefs?
         options:
-          - They support it.
-          - They are afraid of it.
-          - They are tired of it.
-          - They think it costs too much.
+          - They have changed their opinion.
+          - They need the extra money.
+          - They liked the plan from the start.
+          - They have given up fishing.
         answer: A
         error_type: writer_attitude
-        evidence: Now several of them carry shells out to the reefs in their own boats, and they refuse to accept any payment.
-        explanation: They help for free, which shows support. Calling it a waste of money was their old opinion.
+        evidence: Local fishermen used to call the project a waste of money. Now several of them carry shells out to the
+          reefs in their own boats
+        explanation: Fishermen used to call the project a waste of money, and now these ones help it. They refuse payment,
+          so money is not their reason.
   - id: remeasure-3-reading-2
     title: Why translate it again?
     time_limit_seconds: 600

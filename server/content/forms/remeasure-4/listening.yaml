@@ -64,7 +64,7 @@ groups:
         criterion: listening_detail_and_spelling
         difficulty_band: 4
         prompt: The journey will take ___ minutes.
-        accepted_answers: ['95', ninety-five]
+        accepted_answers: [95, ninety-five, ninety five, 95 minutes]
         max_word_count: 1
         allows_number: true
         error_type: number_or_date
@@ -276,7 +276,7 @@ groups:
         criterion: listening_detail_and_spelling
         difficulty_band: 8
         prompt: The students must include the ___ with their report.
-        accepted_answers: [(blank) questionnaire]
+        accepted_answers: [(blank) questionnaire, the questionnaire, questionnaire copy]
         max_word_count: 2
         error_type: spelling
         evidence: attach a blank copy of the questionnaire

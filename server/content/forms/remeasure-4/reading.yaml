@@ -31,51 +31,54 @@ groups:
         difficulty_band: 4
         prompt: What is paragraph B mainly about?
         options:
-          - Why Finch stopped being a postman
+          - Why Finch became interested in apples
           - How Finch searches for old apples
-          - What is sold at the local market
-          - How to travel around the valley
+          - How Finch gives names to apples
+          - Where Finch sells his apples
         answer: B
         error_type: detail_vs_main_idea
         evidence: He also studies historical maps to see where orchards used to be.
-        explanation: Gardens, maps, the train and the market are all ways of finding apples. His old job is just one detail.
+        explanation: Gardens, maps, the train and the market are all ways of finding apples. He goes to the market to see
+          fruit, not to sell it.
       - id: q2
         question_type: single_choice
         criterion: reading_main_ideas
         difficulty_band: 5.5
-        prompt: What is the main point of paragraph E?
+        prompt: What is paragraph E mainly about?
         options:
-          - Old apples may prove useful one day.
-          - Old apples taste worse than modern ones.
-          - The valley's summers are becoming drier.
-          - Scientists disagree with Finch's methods.
+          - Why old apples are worth saving
+          - How the weather damages apple trees
+          - Why some old apples taste bad
+          - How scientists develop new apples
         answer: A
         error_type: detail_vs_main_idea
         evidence: Scientists may need these qualities to develop the fruit of the future.
-        explanation: The paragraph answers the question of why the work matters. Bad taste is an objection that Finch replies
-          to, not the main point.
+        explanation: The paragraph answers the question of why the work matters. Taste, weather and scientists are details
+          in that answer.
       - id: q3
         question_type: short_answer
         criterion: reading_locating_information
         difficulty_band: 4
-        prompt: What was Finch's job before he retired?
+        prompt: What job did Finch do before he retired?
         accepted_answers:
           - (a) postman
         max_word_count: 2
         error_type: wrong_location
         evidence: He worked as a postman for thirty-five years
-        explanation: “Worked as” introduces his job. The farmers in the first paragraph are other people.
+        explanation: “Worked as” introduces the job that he did before his retirement. The farmers in the first paragraph
+          are other people.
       - id: q4
         question_type: sentence_completion
         criterion: reading_locating_information
         difficulty_band: 5.5
-        prompt: To confirm that an apple is unusual, scientists examine a ___ from the tree.
+        prompt: Finch found the apple that he likes best at the back of a ___.
         accepted_answers:
-          - leaf
-        max_word_count: 1
+          - petrol station
+        max_word_count: 2
         error_type: missed_paraphrase
-        evidence: he sends a leaf to a university laboratory for testing
-        explanation: A leaf goes to the laboratory. A branch is cut for a different purpose, to make a new tree.
+        evidence: His favourite, the Lidden Gold, was growing behind a petrol station.
+        explanation: “His favourite” is the one that he likes best, and “behind” means at the back of. The car wash had
+          not been built yet.
       - id: q5
         question_type: true_false_not_given
         criterion: reading_evaluating_statements
@@ -99,32 +102,33 @@ groups:
       - id: q7
         question_type: single_choice
         criterion: reading_inference
-        difficulty_band: 5.5
-        prompt: Why does Finch plant his copies in different villages?
+        difficulty_band: 4
+        prompt: What can we understand about the Lidden Gold?
         options:
-          - To keep their locations a secret
-          - So that more people can taste the fruit
-          - So that one accident cannot kill them all
-          - To find out which soil suits them the best
-        answer: C
+          - It was Finch's first discovery.
+          - It is the valley's oldest apple.
+          - It is now sold in local shops.
+          - Its tree was very nearly lost.
+        answer: D
         error_type: unsupported_inference
-        evidence: He began doing this after a single storm destroyed the only example of an apple
-        explanation: He started after one storm killed his only tree, so he is spreading the risk. Soil is never mentioned.
+        evidence: The tree was going to be cut down the following week
+        explanation: Finch found the tree only a week before it was going to be cut down. It is his favourite, but nothing
+          says that it was his first.
       - id: q8
         question_type: single_choice
         criterion: reading_inference
-        difficulty_band: 4
-        prompt: What do Finch's new boots suggest?
+        difficulty_band: 5.5
+        prompt: What can we understand from paragraph D?
         options:
-          - He has hurt one of his feet.
-          - He has finished his list.
-          - He is going back to his old job.
-          - He plans to keep searching.
-        answer: D
+          - Finch keeps his copies in his own garden.
+          - It takes six years to make a copy of a tree.
+          - Finch has not always made three copies.
+          - Young trees survive storms better than old ones.
+        answer: C
         error_type: unsupported_inference
-        evidence: There are still more than a hundred names on his list, and at seventy-nine he has just bought a new pair
-          of walking boots.
-        explanation: He has many apples left to find and is preparing to walk more. His list is far from finished.
+        evidence: He began doing this after a single storm destroyed the only example of an apple
+        explanation: He “began doing this” after a storm, so he did not do it before. Six years is how long he searched
+          for one apple.
   - id: remeasure-4-reading-2
     title: The eight-minute rule
     time_limit_seconds: 600
@@ -230,18 +234,18 @@ groups:
         question_type: single_choice
         criterion: reading_inference
         difficulty_band: 6.5
-        prompt: What is implied by “Traffic is not usually so obliging”?
+        prompt: What does paragraph A suggest about the minister's promotion?
         options:
-          - Crews had been driving dangerously fast.
-          - Other drivers rarely give way to ambulances.
-          - The roads had become less crowded.
-          - Some of the journey times had been falsified.
+          - It was delayed by doubts about the figures.
+          - It prompted Haddad to begin her analysis.
+          - It led to the target being made stricter.
+          - It came before the data was closely examined.
         answer: D
         error_type: unsupported_inference
-        evidence: She found a remarkable number that had taken seven minutes and fifty-odd seconds, and almost none that
-          had taken just over eight.
-        explanation: Real journeys would not gather just under the limit, so the times had been changed. The remark is ironic
-          and is not really about other drivers.
+        evidence: the minister responsible had been promoted. It was some time before a statistician, Leila Haddad,
+          thought to plot the individual journeys on a graph.
+        explanation: “It was some time before” shows that the journeys were studied only later. One event followed the
+          other, but nothing says that the promotion caused her study.
       - id: q6
         question_type: single_choice
         criterion: reading_inference
