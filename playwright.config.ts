@@ -71,7 +71,7 @@ export default defineConfig({
     },
     {
       ...serverOptions,
-      command: `npx expo export dev --platform web --no-minify --output-dir ${EXPORT_DIRECTORY} && poetry -C server run python -m dev.e2e.preview_server ${PREVIEW_PORT} ../dev/${EXPORT_DIRECTORY}`,
+      command: `npx expo export --platform web --no-minify --output-dir ${EXPORT_DIRECTORY} dev && poetry -C server run python -m dev.e2e.preview_server ${PREVIEW_PORT} ../dev/${EXPORT_DIRECTORY}`,
       url: PREVIEW_URL,
     },
   ],
