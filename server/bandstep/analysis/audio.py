@@ -12,16 +12,19 @@ from numpy.typing import NDArray
 SAMPLE_RATE = 16_000
 FRAMES_PER_SECOND = 100
 SILENCE_LEVEL_DB = -100.0
+NOISE_PERCENTILE = 5
 
 _WINDOW = np.hanning(640).astype(np.float32)
 _FFT_LENGTH = 1024
 _FREQUENCIES = np.fft.rfftfreq(_FFT_LENGTH, 1 / SAMPLE_RATE)
-_SPEECH_BAND_HZ = (300, 7000)
+_SPEECH_BAND_HZ = (100, 5000)
 _VOWEL_BAND_HZ = (300, 2800)
 _HARMONIC_BAND_HZ = (100, 2000)
 # The lags, in samples, of a pitch from 400 Hz down to 70 Hz.
 _PITCH_LAGS = slice(SAMPLE_RATE // 400, SAMPLE_RATE // 70)
 _SMOOTHING_KERNEL = np.array([0.25, 0.5, 0.25])
+_NOISE_SPECTRUM_KERNEL = np.ones(9, np.float32)
+_MAX_WHITENING_GAIN = 100
 
 FloatArray = NDArray[np.floating]
 
@@ -53,7 +56,7 @@ def extract_frame_features(samples: FloatArray) -> FrameFeatures:
     frames = sliding_window_view(padded_samples, len(_WINDOW))[:: SAMPLE_RATE // FRAMES_PER_SECOND]
     power = np.abs(np.fft.rfft(frames * (_WINDOW / _WINDOW.sum()), _FFT_LENGTH)) ** 2
     return FrameFeatures(
-        speech_level_db=_measure_level(_filter_band(power, _SPEECH_BAND_HZ)),
+        speech_level_db=_measure_level(_whiten_noise(_filter_band(power, _SPEECH_BAND_HZ))),
         vowel_level_db=_measure_level(_filter_band(power, _VOWEL_BAND_HZ)),
         periodicity=_measure_periodicity(_filter_band(power, _HARMONIC_BAND_HZ)),
     )
@@ -62,6 +65,22 @@ def extract_frame_features(samples: FloatArray) -> FrameFeatures:
 def _filter_band(power: FloatArray, band_hz: tuple[int, int]) -> FloatArray:
     low_hz, high_hz = band_hz
     return np.where((low_hz <= _FREQUENCIES) & (high_hz >= _FREQUENCIES), power, 0)
+
+
+def _whiten_noise(power: FloatArray) -> FloatArray:
+    """Weight the frequencies so that the quietest frames have a flat spectrum.
+
+    The level of white noise barely fluctuates, so weak speech stands out even from rumble or hum.
+    """
+    level_db = _measure_level(power)
+    is_audible = level_db > SILENCE_LEVEL_DB
+    if not is_audible.any():
+        return power
+    is_noise = is_audible & (level_db <= np.percentile(level_db[is_audible], NOISE_PERCENTILE))
+    noise_power = np.convolve(power[is_noise].mean(axis=0), _NOISE_SPECTRUM_KERNEL, mode="same")
+    weights = noise_power.mean() / np.maximum(noise_power, noise_power.mean() / _MAX_WHITENING_GAIN)
+    whitened_power: FloatArray = power * weights
+    return whitened_power
 
 
 def _measure_level(power: FloatArray) -> FloatArray:

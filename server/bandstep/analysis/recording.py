@@ -13,7 +13,11 @@ from bandstep.analysis.audio import (
     extract_frame_features,
 )
 from bandstep.analysis.results import RecordingAnalysis, SegmentKind, SpeechMetrics, TimelineSegment
-from bandstep.analysis.speech_detection import detect_sound, detect_syllable_nuclei
+from bandstep.analysis.speech_detection import (
+    detect_sound,
+    detect_syllable_nuclei,
+    is_recording_noisy,
+)
 
 MIN_PAUSE_SECONDS = 0.25
 MIN_SYLLABLE_COUNT = 3
@@ -39,7 +43,8 @@ def analyze_recording(path: Path) -> RecordingAnalysis:
         (start, end) for start, end in _find_active_ranges(is_active) if is_nucleus[start:end].any()
     ]
     segments = _build_timeline(speech_ranges, duration_seconds)
-    return RecordingAnalysis(duration_seconds, _measure_speech(segments, syllable_count), segments)
+    speech = _measure_speech(segments, syllable_count, is_recording_noisy(features, is_nucleus))
+    return RecordingAnalysis(duration_seconds, speech, segments)
 
 
 def _find_active_ranges(is_active: NDArray[np.bool_]) -> list[tuple[int, int]]:
@@ -64,7 +69,9 @@ def _build_timeline(
     ]
 
 
-def _measure_speech(segments: list[TimelineSegment], syllable_count: int) -> SpeechMetrics:
+def _measure_speech(
+    segments: list[TimelineSegment], syllable_count: int, is_noisy: bool
+) -> SpeechMetrics:
     answer_seconds = segments[-1].end_seconds - segments[0].start_seconds
     pause_durations = [
         segment.duration_seconds for segment in segments if segment.kind is SegmentKind.PAUSE
@@ -75,4 +82,5 @@ def _measure_speech(segments: list[TimelineSegment], syllable_count: int) -> Spe
         pause_ratio=round(sum(pause_durations) / answer_seconds, 2),
         pause_count=len(pause_durations),
         longest_pause_seconds=max(pause_durations, default=0.0),
+        is_noisy=is_noisy,
     )

@@ -103,13 +103,17 @@ class TimelineSegment:
 
 @dataclass(frozen=True)
 class SpeechMetrics:
-    """Measured from the start of the first speech segment to the end of the last."""
+    """Measured from the start of the first speech segment to the end of the last.
+
+    If is_noisy, background noise hid weak syllables, so syllables_per_minute is too low.
+    """
 
     speaking_seconds: float
     syllables_per_minute: int
     pause_ratio: float
     pause_count: int
     longest_pause_seconds: float
+    is_noisy: bool
 
 
 @dataclass(frozen=True)

@@ -47,6 +47,7 @@ class SpeechMetricsSchema(ApiSchema):
     pause_ratio = fields.Float(required=True)
     pause_count = fields.Integer(required=True)
     longest_pause_seconds = fields.Float(required=True)
+    is_noisy = fields.Boolean(required=True)
 
 
 class RecordingAnalysisSchema(ApiSchema):

@@ -4,12 +4,18 @@ import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 
-from bandstep.analysis.audio import FRAMES_PER_SECOND, SILENCE_LEVEL_DB, FloatArray, FrameFeatures
+from bandstep.analysis.audio import (
+    FRAMES_PER_SECOND,
+    NOISE_PERCENTILE,
+    SILENCE_LEVEL_DB,
+    FloatArray,
+    FrameFeatures,
+)
 
-_NOISE_PERCENTILE = 5
 _PEAK_PERCENTILE = 95
 _SPEECH_RANGE_DB = 30.0
-_MIN_SOUND_ABOVE_NOISE_DB = 5.0
+_MIN_SOUND_ABOVE_NOISE_DB = 2.0
+_MIN_SIGNAL_TO_NOISE_DB = 15.0
 _MIN_NUCLEUS_ABOVE_NOISE_DB = 7.0
 _MIN_PROMINENCE_DB = 1.5
 _MIN_PERIODICITY = 0.3
@@ -32,6 +38,13 @@ def detect_syllable_nuclei(features: FrameFeatures) -> NDArray[np.bool_]:
         & ~_detect_consonants(level_db)
         & (features.periodicity >= _MIN_PERIODICITY)
     )
+
+
+def is_recording_noisy(features: FrameFeatures, is_nucleus: NDArray[np.bool_]) -> bool:
+    """Return whether the syllables are so near the noise floor that many go undetected."""
+    noise_db, _ = _measure_level_range(features.vowel_level_db)
+    syllable_db = float(np.median(features.vowel_level_db[is_nucleus]))
+    return syllable_db - noise_db < _MIN_SIGNAL_TO_NOISE_DB
 
 
 def _detect_modulation(level_db: FloatArray) -> NDArray[np.bool_]:
@@ -57,12 +70,18 @@ def _get_adjacent_windows(level_db: FloatArray, seconds: float) -> tuple[FloatAr
 
 def _detect_activity(level_db: FloatArray, noise_margin_db: float) -> NDArray[np.bool_]:
     """Mark the frames that exceed the noise floor and are within speech range of the peak."""
+    noise_db, peak_db = _measure_level_range(level_db)
+    return level_db > max(noise_db + noise_margin_db, peak_db - _SPEECH_RANGE_DB)
+
+
+def _measure_level_range(level_db: FloatArray) -> tuple[float, float]:
+    """Return the noise floor and the peak level."""
     # Digital silence, as at the start of a recording, says nothing about the room's noise.
     audible_level_db = level_db[level_db > SILENCE_LEVEL_DB]
     if audible_level_db.size == 0:
-        return np.zeros(len(level_db), np.bool_)
-    noise_db, peak_db = np.percentile(audible_level_db, [_NOISE_PERCENTILE, _PEAK_PERCENTILE])
-    return level_db > float(max(noise_db + noise_margin_db, peak_db - _SPEECH_RANGE_DB))
+        return SILENCE_LEVEL_DB, SILENCE_LEVEL_DB
+    noise_db, peak_db = np.percentile(audible_level_db, [NOISE_PERCENTILE, _PEAK_PERCENTILE])
+    return float(noise_db), float(peak_db)
 
 
 def _detect_peaks(level_db: FloatArray) -> NDArray[np.bool_]:

@@ -76,6 +76,7 @@ def test_analysis_is_dumped_with_metrics_and_timeline(analyze_samples):
             "pauseRatio": pytest.approx(0.33, abs=0.02),
             "pauseCount": 2,
             "longestPauseSeconds": pytest.approx(1.5, abs=0.05),
+            "isNoisy": False,
         },
         "segments": [
             {
@@ -127,6 +128,15 @@ def test_pauses_are_found_in_background_noise(analyze_samples, spectral_exponent
     analysis = analyze_samples(generate_answer() + 0.1 * generate_noise(8, spectral_exponent))
 
     assert analysis.speech.pause_ratio == pytest.approx(0.33, abs=0.03)
+
+
+@pytest.mark.parametrize(("noise_gain", "expected"), [(0.1, False), (0.5, True)])
+def test_only_loud_background_noise_is_reported(analyze_samples, noise_gain, expected):
+    analysis = analyze_samples(
+        generate_answer() + noise_gain * generate_noise(8, spectral_exponent=1)
+    )
+
+    assert analysis.speech.is_noisy is expected
 
 
 def test_stereo_webm_is_analyzed(analyze_samples):
