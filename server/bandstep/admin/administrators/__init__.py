@@ -1,0 +1,1 @@
+"""Administrators' own accounts and sessions."""
