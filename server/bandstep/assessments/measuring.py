@@ -20,7 +20,7 @@ def measure_section(
     items = [item for entry in section.groups for item in entry.group.keyed_items]
     results = mark_items(items, answers)
     responses_by_criterion = {
-        criterion: _list_responses(
+        criterion: list_responses(
             result for result in results if result.item.criterion is criterion
         )
         for criterion in section.skill.criteria
@@ -36,14 +36,7 @@ def measure_section(
     )
 
 
-def _select_prior(skill: Skill, current_profile: BandProfile | None) -> BandEstimate:
-    if current_profile is None:
-        return FIRST_PRIOR
-    result = current_profile.get_skill_result(skill)
-    return select_remeasure_prior(result.band, result.measurement.answered_ratio)
-
-
-def _list_responses(results: Iterable[ItemResult]) -> list[ItemResponse]:
+def list_responses(results: Iterable[ItemResult]) -> list[ItemResponse]:
     """Return one response per mark, so that "Choose TWO" gives two."""
     return [
         ItemResponse(
@@ -54,3 +47,10 @@ def _list_responses(results: Iterable[ItemResult]) -> list[ItemResponse]:
         for result in results
         for mark_index in range(result.item.answer_count)
     ]
+
+
+def _select_prior(skill: Skill, current_profile: BandProfile | None) -> BandEstimate:
+    if current_profile is None:
+        return FIRST_PRIOR
+    result = current_profile.get_skill_result(skill)
+    return select_remeasure_prior(result.band, result.measurement.answered_ratio)

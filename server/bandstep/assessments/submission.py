@@ -2,7 +2,9 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from uuid import UUID, uuid5
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
 
 from bandstep.assessments.bands import load_current_profiles, update_overall_bands
 from bandstep.assessments.group_runs import get_group
@@ -12,12 +14,7 @@ from bandstep.assessments.models import Assessment, Measurement
 from bandstep.assessments.overview import SectionOverview, load_sections
 from bandstep.attempts.answers import GroupAnswer
 from bandstep.attempts.models import Attempt, AttemptKind
-from bandstep.attempts.service import (
-    Submission,
-    get_productive_item,
-    get_visible_attempt,
-    insert_attempt,
-)
+from bandstep.attempts.service import Submission, get_productive_item, store_attempt
 from bandstep.clock import get_current_time
 from bandstep.content.format.groups import ItemGroup
 from bandstep.errors import ConflictError, NotFoundError
@@ -60,10 +57,14 @@ def supply_missing_answer(
         raise NotFoundError("productive item group", group_id)
     if assessment.submitted_at is None:
         raise ConflictError("assessment_not_scored", f"Assessment {assessment_id} is not scored.")
-    attempt = _attach_productive_answer(assessment, group, answer, has_ai_consent)
-    if (attempt.text, attempt.recording_id) != (answer.text, answer.recording_id):
+    attempt = db.session.scalar(
+        select(Attempt).where(Attempt.assessment_id == assessment.id, Attempt.skill == group.skill)
+    )
+    if attempt is None:
+        attempt = _attach_productive_answer(assessment, group, answer, has_ai_consent)
+        update_overall_bands(assessment)
+    elif (attempt.text, attempt.recording_id) != (answer.text, answer.recording_id):
         raise ConflictError("answer_exists", f"Group {group_id} has a different answer already.")
-    update_overall_bands(assessment)
     return attempt
 
 
@@ -91,18 +92,15 @@ def _score_assessment(
 def _attach_productive_answer(
     assessment: Assessment, group: ItemGroup, answer: GroupAnswer, has_ai_consent: bool
 ) -> Attempt:
-    """Return the group's one attempt, which is made from answer unless it exists."""
     submission = Submission(
-        attempt_id=uuid5(assessment.id, group.id),
+        attempt_id=uuid4(),
         kind=AttemptKind.ASSESSMENT,
         version_id=assessment.version_id,
         group=group,
         answer=answer,
         assessment_id=assessment.id,
     )
-    attempt = insert_attempt(assessment.user, submission)
-    if attempt is None:
-        return get_visible_attempt(assessment.user, submission.attempt_id)
+    attempt, _is_new = store_attempt(assessment.user, submission)
     measurement = db.session.get_one(Measurement, (assessment.id, group.skill))
     measurement.cap_reason = _find_cap_reason(attempt)
     start_feedback(attempt, has_ai_consent)

@@ -31,13 +31,13 @@ class Submission:
     rewrite_of_id: UUID | None = None
 
 
-def insert_attempt(student: User, submission: Submission) -> Attempt | None:
-    """Validate, mark and store submission. Return None if its attempt_id exists already."""
+def store_attempt(student: User, submission: Submission) -> tuple[Attempt, bool]:
+    """Validate, mark and store submission. Return its attempt, and whether that is new."""
     group, answer = submission.group, submission.answer
     validate_final_answer(student, group, answer)
     _validate_rewrite(student, submission)
     # A concurrent insert of the same id waits here until this transaction ends.
-    return db.session.scalar(
+    attempt = db.session.scalar(
         insert(Attempt)
         .values(
             id=submission.attempt_id,
@@ -56,6 +56,9 @@ def insert_attempt(student: User, submission: Submission) -> Attempt | None:
         .on_conflict_do_nothing()
         .returning(Attempt)
     )
+    if attempt is None:
+        return get_visible_attempt(student, submission.attempt_id), False
+    return attempt, True
 
 
 def get_visible_attempt(viewer: User, attempt_id: UUID) -> Attempt:

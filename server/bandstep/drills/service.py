@@ -6,7 +6,7 @@ from uuid import UUID
 from bandstep.attempts.answers import AnswerMismatchError, GroupAnswer
 from bandstep.attempts.groups import select_items
 from bandstep.attempts.models import Attempt, AttemptKind
-from bandstep.attempts.service import Submission, get_visible_attempt, insert_attempt
+from bandstep.attempts.service import Submission, store_attempt
 from bandstep.content.format.groups import ItemGroup
 from bandstep.content.service import get_drill_content
 from bandstep.drills.scheduled_items import advance_correct_items, schedule_wrong_items
@@ -50,12 +50,10 @@ def submit_drill(student: User, upload: DrillUpload) -> Attempt:
         answer=upload.answer,
         rewrite_of_id=upload.rewrite_of_id,
     )
-    attempt = insert_attempt(student, submission)
-    if attempt is None:
-        return get_visible_attempt(student, upload.id)
-    if attempt.is_productive:
+    attempt, is_new = store_attempt(student, submission)
+    if is_new and attempt.is_productive:
         start_feedback(attempt, upload.has_ai_consent)
-    else:
+    elif is_new:
         schedule_wrong_items(attempt)
     return attempt
 
@@ -68,11 +66,10 @@ def submit_scheduled_items(student: User, upload: DrillUpload) -> Attempt:
     submission = Submission(
         upload.id, AttemptKind.SCHEDULED_ITEMS, upload.version_id, group, upload.answer
     )
-    attempt = insert_attempt(student, submission)
-    if attempt is None:
-        return get_visible_attempt(student, upload.id)
-    advance_correct_items(attempt)
-    schedule_wrong_items(attempt)
+    attempt, is_new = store_attempt(student, submission)
+    if is_new:
+        advance_correct_items(attempt)
+        schedule_wrong_items(attempt)
     return attempt
 
 

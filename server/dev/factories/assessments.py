@@ -1,24 +1,28 @@
 from collections.abc import Collection, Mapping
+from functools import cache
 
 from sqlalchemy import select
 
 from bandstep.assessments.group_runs import finish_group, save_answer
+from bandstep.assessments.measuring import list_responses
 from bandstep.assessments.models import Assessment
 from bandstep.assessments.service import open_assessment
 from bandstep.assessments.submission import submit_assessment
 from bandstep.attempts.answers import GroupAnswer
+from bandstep.attempts.marking import mark_items
 from bandstep.attempts.models import Attempt
 from bandstep.content.format.groups import FormSection, ItemGroup
+from bandstep.content.format.items import KeyedItem
 from bandstep.extensions import db
 from bandstep.schools.models import User
-from bandstep.scoring.bands import calculate_success_probability
-from bandstep.scoring.criteria import Criterion, Skill
+from bandstep.scoring.bands import FIRST_PRIOR, estimate_band
+from bandstep.scoring.criteria import Skill
 from dev.factories.answers import SAMPLE_ESSAY, build_item_answers, create_recording
 
 DEFAULT_ABILITY = 5.5
 
-# One true band for everything, or bands by Skill and by Criterion, which takes precedence.
-Abilities = float | Mapping[str, float]
+# The student's true band in every skill, or by skill. A remeasure moves only part of the way to it.
+Abilities = float | Mapping[Skill, float]
 
 
 def answer_assessment(
@@ -62,7 +66,7 @@ def _answer_section(
     assessment: Assessment, section: FormSection, abilities: Abilities, has_productive_answer: bool
 ) -> None:
     student = assessment.user
-    answers = _build_expected_answers(section, abilities)
+    answers = _build_keyed_answers(section, abilities)
     for group in section.groups:
         answer = GroupAnswer({item.id: answers[item.id] for item in group.keyed_items})
         if group.productive_item and has_productive_answer:
@@ -77,24 +81,22 @@ def _build_productive_answer(student: User, group: ItemGroup) -> GroupAnswer:
     return GroupAnswer(recording_id=create_recording(student).id)
 
 
-def _build_expected_answers(section: FormSection, abilities: Abilities) -> dict[str, list[str]]:
-    """Get as many items right as the band model expects, carrying each rounding error forward."""
-    answers: dict[str, list[str]] = {}
-    expected_count = 0.0
-    for criterion in section.skill.criteria:
-        items = [item for item in section.keyed_items if item.criterion is criterion]
-        ability = _get_ability(abilities, criterion)
-        expected_count += sum(
-            calculate_success_probability(ability, item.difficulty_band, item.option_count)
-            for item in items
-        )
-        correct_count = round(expected_count)
-        answers |= build_item_answers(items, correct_count)
-        expected_count -= correct_count
-    return answers
+def _build_keyed_answers(section: FormSection, abilities: Abilities) -> dict[str, list[str]]:
+    """Get the easiest items right: as many as make a diagnostic's estimate nearest the ability."""
+    ability = (
+        abilities.get(section.skill, DEFAULT_ABILITY)
+        if isinstance(abilities, Mapping)
+        else abilities
+    )
+    means = _list_means_by_correct_count(section.keyed_items)
+    correct_count = min(range(len(means)), key=lambda count: abs(means[count] - ability))
+    return build_item_answers(section.keyed_items, correct_count)
 
 
-def _get_ability(abilities: Abilities, criterion: Criterion) -> float:
-    if not isinstance(abilities, Mapping):
-        return abilities
-    return abilities.get(criterion, abilities.get(criterion.skill, DEFAULT_ABILITY))
+@cache
+def _list_means_by_correct_count(items: tuple[KeyedItem, ...]) -> list[float]:
+    answer_sets = (build_item_answers(items, count) for count in range(len(items) + 1))
+    return [
+        estimate_band(list_responses(mark_items(items, answers)), FIRST_PRIOR).mean
+        for answers in answer_sets
+    ]
