@@ -29,6 +29,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_schools_code")),
     )
     op.create_table(
+        "administrators",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_administrators_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_administrators")),
+        sa.UniqueConstraint(
+            "school_id", "username", name=op.f("uq_administrators_school_id_username")
+        ),
+    )
+    op.create_table(
         "assessment_forms",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("version_id", sa.Text(), nullable=False),
@@ -276,6 +294,25 @@ def upgrade() -> None:
         op.f("ix_consent_changes_user_id_kind_id"),
         "consent_changes",
         ["user_id", "kind", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "console_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("administrator_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administrator_id"],
+            ["administrators.id"],
+            name=op.f("fk_console_sessions_administrator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_console_sessions")),
+    )
+    op.create_index(
+        op.f("ix_console_sessions_administrator_id"),
+        "console_sessions",
+        ["administrator_id"],
         unique=False,
     )
     op.create_table(
@@ -731,6 +768,8 @@ def downgrade() -> None:
     op.drop_table("recordings")
     op.drop_index(op.f("ix_lessons_school_id"), table_name="lessons")
     op.drop_table("lessons")
+    op.drop_index(op.f("ix_console_sessions_administrator_id"), table_name="console_sessions")
+    op.drop_table("console_sessions")
     op.drop_index(op.f("ix_consent_changes_user_id_kind_id"), table_name="consent_changes")
     op.drop_table("consent_changes")
     op.drop_index(op.f("ix_class_memberships_user_id"), table_name="class_memberships")
@@ -750,5 +789,6 @@ def downgrade() -> None:
     op.drop_table("courses")
     op.drop_table("classes")
     op.drop_table("assessment_forms")
+    op.drop_table("administrators")
     op.drop_table("schools")
     op.drop_table("content_versions")
