@@ -256,6 +256,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "chat_channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("mentor_id", sa.Uuid(), nullable=False),
+        sa.Column("student_read_up_to", sa.Integer(), nullable=False),
+        sa.Column("mentor_read_up_to", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mentor_id"], ["users.id"], name=op.f("fk_chat_channels_mentor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["users.id"],
+            name=op.f("fk_chat_channels_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_channels")),
+        sa.UniqueConstraint(
+            "student_id", "mentor_id", name=op.f("uq_chat_channels_student_id_mentor_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_channels_mentor_id"), "chat_channels", ["mentor_id"], unique=False
+    )
+    op.create_table(
         "class_memberships",
         sa.Column("class_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -491,6 +515,48 @@ def upgrade() -> None:
         op.f("ix_attempts_user_id_drill_id_created_at"),
         "attempts",
         ["user_id", "drill_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "chat_messages",
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("quoted_text", sa.Text(), nullable=True),
+        sa.Column("assessment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_chat_messages_assessment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["chat_channels.id"],
+            name=op.f("fk_chat_messages_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_chat_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("channel_id", "sequence", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "channel_id",
+            "sender_id",
+            "client_id",
+            name=op.f("uq_chat_messages_channel_id_sender_id_client_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_assessment_id"), "chat_messages", ["assessment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_messages_sender_id_created_at"),
+        "chat_messages",
+        ["sender_id", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -756,6 +822,9 @@ def downgrade() -> None:
     op.drop_table("group_runs")
     op.drop_index(op.f("ix_course_lessons_lesson_id"), table_name="course_lessons")
     op.drop_table("course_lessons")
+    op.drop_index(op.f("ix_chat_messages_sender_id_created_at"), table_name="chat_messages")
+    op.drop_index(op.f("ix_chat_messages_assessment_id"), table_name="chat_messages")
+    op.drop_table("chat_messages")
     op.drop_index(op.f("ix_attempts_user_id_drill_id_created_at"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_created_at_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_rewrite_of_id"), table_name="attempts")
@@ -774,6 +843,8 @@ def downgrade() -> None:
     op.drop_table("consent_changes")
     op.drop_index(op.f("ix_class_memberships_user_id"), table_name="class_memberships")
     op.drop_table("class_memberships")
+    op.drop_index(op.f("ix_chat_channels_mentor_id"), table_name="chat_channels")
+    op.drop_table("chat_channels")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(
