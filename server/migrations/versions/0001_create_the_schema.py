@@ -280,6 +280,24 @@ def upgrade() -> None:
         op.f("ix_chat_channels_mentor_id"), "chat_channels", ["mentor_id"], unique=False
     )
     op.create_table(
+        "class_courses",
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["class_id"], ["classes.id"], name=op.f("fk_class_courses_class_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_class_courses_course_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("class_id", "course_id", name=op.f("pk_class_courses")),
+    )
+    op.create_index(
+        op.f("ix_class_courses_course_id"), "class_courses", ["course_id"], unique=False
+    )
+    op.create_table(
         "class_memberships",
         sa.Column("class_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -612,6 +630,41 @@ def upgrade() -> None:
         op.f("ix_group_runs_recording_id"), "group_runs", ["recording_id"], unique=False
     )
     op.create_table(
+        "lesson_completions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"],
+            ["lessons.id"],
+            name=op.f("fk_lesson_completions_lesson_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_lesson_completions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_completions")),
+    )
+    op.create_index(
+        op.f("ix_lesson_completions_lesson_id"), "lesson_completions", ["lesson_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_lesson_completions_user_id_completed_at"),
+        "lesson_completions",
+        ["user_id", "completed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lesson_completions_user_id_lesson_id_completed_at"),
+        "lesson_completions",
+        ["user_id", "lesson_id", "completed_at"],
+        unique=False,
+    )
+    op.create_table(
         "measurements",
         sa.Column("assessment_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -663,6 +716,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_missions")),
         sa.UniqueConstraint("assessment_id", "skill", name=op.f("uq_missions_assessment_id_skill")),
     )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("mentor_id", sa.Uuid(), nullable=True),
+        sa.Column("class_id", sa.Uuid(), nullable=True),
+        sa.Column("lesson_id", sa.Uuid(), nullable=True),
+        sa.Column("drill_id", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(lesson_id IS NULL) <> (drill_id IS NULL)", name=op.f("ck_tasks_lesson_or_drill")
+        ),
+        sa.ForeignKeyConstraint(
+            ["class_id"], ["classes.id"], name=op.f("fk_tasks_class_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["drill_id"], ["drills.id"], name=op.f("fk_tasks_drill_id")),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"], ["lessons.id"], name=op.f("fk_tasks_lesson_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["mentor_id"], ["users.id"], name=op.f("fk_tasks_mentor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_tasks_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(op.f("ix_tasks_class_id"), "tasks", ["class_id"], unique=False)
+    op.create_index(op.f("ix_tasks_lesson_id"), "tasks", ["lesson_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_mentor_id_created_at_id"),
+        "tasks",
+        ["mentor_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_school_id"), "tasks", ["school_id"], unique=False)
     op.create_table(
         "feedback_jobs",
         sa.Column("attempt_id", sa.Uuid(), nullable=False),
@@ -801,9 +891,33 @@ def upgrade() -> None:
         ["student_id"],
         unique=False,
     )
+    op.create_table(
+        "task_assignments",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["users.id"],
+            name=op.f("fk_task_assignments_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_assignments_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("task_id", "student_id", name=op.f("pk_task_assignments")),
+    )
+    op.create_index(
+        op.f("ix_task_assignments_student_id_assigned_at"),
+        "task_assignments",
+        ["student_id", "assigned_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_task_assignments_student_id_assigned_at"), table_name="task_assignments")
+    op.drop_table("task_assignments")
     op.drop_index(op.f("ix_review_queue_entries_student_id"), table_name="review_queue_entries")
     op.drop_table("review_queue_entries")
     op.drop_index(op.f("ix_review_drafts_mentor_id"), table_name="review_drafts")
@@ -816,8 +930,22 @@ def downgrade() -> None:
         postgresql_where=sa.text("step IS NOT NULL"),
     )
     op.drop_table("feedback_jobs")
+    op.drop_index(op.f("ix_tasks_school_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_mentor_id_created_at_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_lesson_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_class_id"), table_name="tasks")
+    op.drop_table("tasks")
     op.drop_table("missions")
     op.drop_table("measurements")
+    op.drop_index(
+        op.f("ix_lesson_completions_user_id_lesson_id_completed_at"),
+        table_name="lesson_completions",
+    )
+    op.drop_index(
+        op.f("ix_lesson_completions_user_id_completed_at"), table_name="lesson_completions"
+    )
+    op.drop_index(op.f("ix_lesson_completions_lesson_id"), table_name="lesson_completions")
+    op.drop_table("lesson_completions")
     op.drop_index(op.f("ix_group_runs_recording_id"), table_name="group_runs")
     op.drop_table("group_runs")
     op.drop_index(op.f("ix_course_lessons_lesson_id"), table_name="course_lessons")
@@ -843,6 +971,8 @@ def downgrade() -> None:
     op.drop_table("consent_changes")
     op.drop_index(op.f("ix_class_memberships_user_id"), table_name="class_memberships")
     op.drop_table("class_memberships")
+    op.drop_index(op.f("ix_class_courses_course_id"), table_name="class_courses")
+    op.drop_table("class_courses")
     op.drop_index(op.f("ix_chat_channels_mentor_id"), table_name="chat_channels")
     op.drop_table("chat_channels")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
