@@ -1,9 +1,17 @@
 import type { StoreDefinition } from './persisted-store';
 
-export type LessonCompletionsState = object;
+export interface LessonCompletion {
+  /** Made on the phone, so that the server records a repeated request once. */
+  id: string;
+  lessonId: string;
+}
+
+export interface LessonCompletionsState {
+  unsentCompletions: LessonCompletion[];
+}
 
 export const lessonCompletionsDefinition: StoreDefinition<LessonCompletionsState> = {
   name: 'lesson-completions',
   version: 1,
-  initialState: {},
+  initialState: { unsentCompletions: [] },
 };

@@ -1,0 +1,44 @@
+"""Reads and changes one mentee."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from typing import TypedDict
+
+from sqlalchemy import select
+
+from bandstep.courses.school_dates import validate_upcoming_date
+from bandstep.cycles.service import Cycle, load_current_cycle
+from bandstep.extensions import db
+from bandstep.schools.models import ClassMembership, SchoolClass, User
+
+
+class MenteeChanges(TypedDict, total=False):
+    target_band: float
+    test_date: date | None
+
+
+@dataclass(frozen=True)
+class Mentee:
+    student: User
+    class_names: Sequence[str]
+    cycle: Cycle
+
+
+def load_mentee(student: User) -> Mentee:
+    """Return student with their classes and open cycle."""
+    class_names = db.session.scalars(
+        select(SchoolClass.name)
+        .join(ClassMembership)
+        .where(ClassMembership.user_id == student.id)
+        .order_by(SchoolClass.name)
+    ).all()
+    return Mentee(student, class_names, load_current_cycle(student))
+
+
+def apply_changes(student: User, changes: MenteeChanges) -> None:
+    """Set the fields that changes has. A new test date must not have passed."""
+    if test_date := changes.get("test_date"):
+        validate_upcoming_date(student.school, "testDate", test_date)
+    student.target_band = changes.get("target_band", student.target_band)
+    student.test_date = changes.get("test_date", student.test_date)
