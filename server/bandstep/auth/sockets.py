@@ -11,7 +11,7 @@ from uuid import UUID
 import flask_socketio
 from flask import session as socket_session
 from marshmallow import ValidationError
-from sqlalchemy import select
+from sqlalchemy import exc, select
 
 from bandstep.auth.errors import SessionExpiredError
 from bandstep.auth.models import AuthSession
@@ -32,6 +32,8 @@ def authenticate_socket(handshake: Any = None) -> None:
         auth_session = get_active_session(_read_session_id(handshake))
     except ApiError as error:
         raise flask_socketio.ConnectionRefusedError(error.code) from error
+    except (exc.OperationalError, exc.TimeoutError) as error:
+        raise flask_socketio.ConnectionRefusedError("server_error") from error
     socket_session["auth_session_id"] = auth_session.id
     flask_socketio.join_room(str(auth_session.id))
 
