@@ -11,7 +11,7 @@ import { LessonService } from './lesson.service';
 import { ProfileService } from './profile.service';
 import { ReminderService } from './reminder.service';
 import type { DeviceScope, UserScope } from './scopes';
-import { connectSocket } from './socket.service';
+import { SocketService } from './socket.service';
 import type { TokenService } from './token.service';
 import { UploadQueueService } from './upload-queue.service';
 
@@ -26,7 +26,7 @@ export async function createUserServices(
     openQueryCache(userId, signal),
   ]);
   const files = new FileService(device, userId, tokens);
-  const socket = connectSocket(device.apiUrl, tokens, signal);
+  const socket = new SocketService(device.apiUrl, tokens, signal);
   const scope: UserScope = { device, userId, role, signal, stores, queryClient, files, socket };
   const consents = new ConsentService(scope);
 

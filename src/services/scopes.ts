@@ -11,7 +11,7 @@ import type { PreferencesState } from '@/store/preferences.store';
 import type { UserStores } from '@/store/user-stores';
 
 import type { FileService } from './file.service';
-import type { AppSocket } from './socket.service';
+import type { SocketService } from './socket.service';
 
 /** What an entry point supplies: the phone's implementations, browser stand-ins or test fakes. */
 export interface DeviceAdapters {
@@ -39,5 +39,5 @@ export interface UserScope {
   stores: UserStores;
   queryClient: QueryClient;
   files: FileService;
-  socket: AppSocket;
+  socket: SocketService;
 }
