@@ -92,7 +92,7 @@ items:
     difficulty_band: 5.5
     prompt: If Marco is going to be late for dinner, he should
     options:
-      - phone the house before seven.
+      - phone before seven.
       - tell his host at breakfast.
       - write his host a message.
     answer: C

@@ -55,7 +55,7 @@ items:
     options:
       - The friendly staff
       - The comfortable rooms
-      - The quality of the food
+      - The good food
     answer: A
     error_type: missed_paraphrase
     evidence: everyone who works here smiles and has time for a chat

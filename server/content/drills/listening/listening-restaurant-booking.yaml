@@ -125,7 +125,7 @@ items:
     prompt: How will the woman pay the deposit?
     options:
       - In person
-      - Over the phone
+      - By phone
       - On the website
     answer: A
     error_type: missed_correction

@@ -68,7 +68,7 @@ items:
     difficulty_band: 6.5
     prompt: Why did the first attempt at Carrick Sound fail?
     options:
-      - The seed was of poor quality.
+      - The seed quality was poor.
       - Wildlife consumed the seed.
       - Rough weather carried the seed away.
     answer: B

@@ -132,7 +132,7 @@ items:
       - Fewer pianists would play in the final.
       - Every finalist would be offered some concerts.
       - The organisers would have to arrange more concerts.
-      - Success would bring a pianist fewer concerts.
+      - Winners would get fewer concerts than they do now.
     answer: D
     error_type: unsupported_inference
     evidence: they should name the three or four finalists who seem to them outstanding, and divide the engagements equally

@@ -105,7 +105,7 @@ items:
     prompt: What does the writer suggest about Nightjar's finances?
     options:
       - They are healthier than Solberg admits.
-      - They have fallen short of her forecasts.
+      - They have not met Solberg's forecasts.
       - They are likely to be secure within a year.
       - They were stronger three years ago.
     answer: B

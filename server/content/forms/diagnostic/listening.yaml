@@ -402,7 +402,7 @@ groups:
         options:
           - Concern about pollution
           - Competition from home appliances
-          - A period of warm weather
+          - A warm period
         answer: A
         error_type: missed_signpost
         evidence: Which brings me to what I regard as decisive. As towns spread along the shores, their waste ran into the water

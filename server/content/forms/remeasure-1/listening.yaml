@@ -188,7 +188,7 @@ groups:
         difficulty_band: 6.5
         prompt: Which clue to distance may the ants use, but only slightly?
         options:
-          - The amount of energy they spend
+          - The energy they spend
           - The movement of the scenery
           - The number of steps they take
         answer: B

@@ -229,7 +229,7 @@ groups:
         prompt: What happened when the shops introduced a single line?
         options:
           - Some customers were put off.
-          - The shops sold more goods.
+          - The shops sold more.
           - Staff worked more slowly.
         answer: C
         error_type: keyword_match
