@@ -1,0 +1,88 @@
+import type { GroupAnswer, GroupRun, GroupTimer, ItemGroup } from '@/api';
+
+import { getRecordingFile } from './audio-files';
+import { EMPTY_DRAFT, type GroupDraft } from './group-draft';
+
+/** The time to read the questions before a group's audio starts. */
+export const AUDIO_DELAY_SECONDS = 20;
+// A shorter gap between two progress reports is ordinary latency.
+const MIN_INTERRUPTION_SECONDS = 2;
+// The server grants no more than this for one group.
+const MAX_INTERRUPTION_SECONDS = 1_800;
+
+/** The phone's record of a started assessment group. Every time is on the server's clock. */
+export interface LocalRun {
+  groupId: string;
+  status: 'in_progress' | 'finished' | 'expired';
+  draft: GroupDraft;
+  /** The deadline before any extension. */
+  baseDeadlineMs: number;
+  interruptionSeconds: number;
+  audioFileName: string | null;
+  audioPositionSeconds: number;
+  /** Since when the audio should have been advancing from its position. null if none is pending. */
+  audioPendingSinceMs: number | null;
+  unsentAnswer: GroupAnswer | null;
+  uploadedRecordingId: string | null;
+  sentInterruptionSeconds: number;
+  isFinishSent: boolean;
+  /** The error code with which the server refused the draft. */
+  rejectionCode: string | null;
+}
+
+export function createLocalRun(group: ItemGroup, timer: GroupTimer): LocalRun {
+  const audioStartMs =
+    Date.parse(timer.startedAt) + (AUDIO_DELAY_SECONDS + timer.interruptionSeconds) * 1000;
+  return {
+    groupId: group.id,
+    status: timer.finishedAt ? 'finished' : 'in_progress',
+    draft: EMPTY_DRAFT,
+    baseDeadlineMs: Date.parse(timer.deadlineAt) - timer.interruptionSeconds * 1000,
+    interruptionSeconds: timer.interruptionSeconds,
+    audioFileName: group.audio?.fileName ?? null,
+    audioPositionSeconds: 0,
+    audioPendingSinceMs: group.audio ? audioStartMs : null,
+    unsentAnswer: null,
+    uploadedRecordingId: null,
+    sentInterruptionSeconds: timer.interruptionSeconds,
+    isFinishSent: timer.finishedAt !== null,
+    rejectionCode: null,
+  };
+}
+
+/** Returns the record of a run that only the server has, such as one from another phone. */
+export function restoreLocalRun(group: ItemGroup, run: GroupRun, isFinished: boolean): LocalRun {
+  const recording = run.recording && {
+    id: run.recording.id,
+    fileName: getRecordingFile(run.recording).fileName,
+    durationSeconds: run.recording.durationSeconds,
+  };
+  return {
+    ...createLocalRun(group, run),
+    status: isFinished ? 'finished' : 'in_progress',
+    draft: { answers: run.answers, text: run.text ?? '', recording },
+    uploadedRecordingId: recording?.id ?? null,
+    isFinishSent: isFinished,
+  };
+}
+
+/** Returns the time left, which stands still during an interruption. */
+export function calculateRemainingSeconds(run: LocalRun, nowMs: number): number {
+  const extensionMs = Math.round(
+    sumInterruptionSeconds(run, run.audioPositionSeconds, nowMs) * 1000,
+  );
+  return (run.baseDeadlineMs + extensionMs - nowMs) / 1000;
+}
+
+/** Returns the run's total, including the time by which positionSeconds lags behind the clock. */
+export function sumInterruptionSeconds(
+  run: LocalRun,
+  positionSeconds: number,
+  nowMs: number,
+): number {
+  if (run.audioPendingSinceMs === null) return run.interruptionSeconds;
+  const playedSeconds = positionSeconds - run.audioPositionSeconds;
+  const lagSeconds = (nowMs - run.audioPendingSinceMs) / 1000 - playedSeconds;
+  if (lagSeconds < MIN_INTERRUPTION_SECONDS) return run.interruptionSeconds;
+  return Math.min(run.interruptionSeconds + lagSeconds, MAX_INTERRUPTION_SECONDS);
+}
