@@ -1,3 +1,15 @@
+import { useStore } from 'zustand';
+
+import { useUserServices } from '@/contexts/ServicesContext';
+import { hasUnsentAssessmentAnswers } from '@/store/assessment-answers.store';
+import { selectHasUnsentMessages } from '@/store/outbox.store';
+
 export function useHasUnsentWork(): boolean {
-  return false;
+  const { stores } = useUserServices();
+  return [
+    useStore(stores.uploadQueue, (state) => state.attempts.length > 0),
+    useStore(stores.assessmentAnswers, hasUnsentAssessmentAnswers),
+    useStore(stores.lessonCompletions, (state) => state.unsentCompletions.length > 0),
+    useStore(stores.outbox, selectHasUnsentMessages),
+  ].includes(true);
 }

@@ -1,9 +1,14 @@
+import type { GroupDraft } from '@/domain/group-draft';
+
 import type { StoreDefinition } from './persisted-store';
 
-export type DraftsState = object;
+export interface DraftsState {
+  /** Keys come from buildDraftKey. */
+  draftsByKey: Record<string, GroupDraft>;
+}
 
 export const draftsDefinition: StoreDefinition<DraftsState> = {
   name: 'drafts',
   version: 1,
-  initialState: {},
+  initialState: { draftsByKey: {} },
 };

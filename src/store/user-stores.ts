@@ -3,6 +3,7 @@ import { consentsDefinition } from './consents.store';
 import { downloadsDefinition } from './downloads.store';
 import { draftsDefinition } from './drafts.store';
 import { lessonCompletionsDefinition } from './lesson-completions.store';
+import { missionsDefinition } from './missions.store';
 import { outboxDefinition } from './outbox.store';
 import { createPersistedStore } from './persisted-store';
 import { remindersDefinition } from './reminders.store';
@@ -17,6 +18,7 @@ export async function loadUserStores(userId: string) {
     downloads: createPersistedStore(userId, downloadsDefinition),
     drafts: createPersistedStore(userId, draftsDefinition),
     lessonCompletions: createPersistedStore(userId, lessonCompletionsDefinition),
+    missions: createPersistedStore(userId, missionsDefinition),
     outbox: createPersistedStore(userId, outboxDefinition),
     reminders: createPersistedStore(userId, remindersDefinition),
     reviewDrafts: createPersistedStore(userId, reviewDraftsDefinition),

@@ -1,0 +1,16 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { getAttemptOptions, listAttemptsInfiniteOptions } from '@/api';
+import { CURSOR_PAGINATION } from '@/lib/query-client';
+
+export function useAttempt(attemptId: string) {
+  return useQuery(getAttemptOptions({ path: { attempt_id: attemptId } }));
+}
+
+/** Returns a student's attempts, newest first. A mentor passes studentId. */
+export function useAttemptHistory(studentId?: string) {
+  return useInfiniteQuery({
+    ...listAttemptsInfiniteOptions({ query: { studentId } }),
+    ...CURSOR_PAGINATION,
+  });
+}

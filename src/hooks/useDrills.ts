@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getDrillOptions, listDrillsOptions } from '@/api';
+import { buildOfflineCatalogue } from '@/domain/drill-catalogue';
+import { isQueryStalled } from '@/lib/query-fallback';
+
+import { useDownloadedDrills, useOutdatedDrills } from './useDownloads';
+
+export function useDrillCatalogue() {
+  return useQuery(listDrillsOptions());
+}
+
+/** Falls back to the downloaded drills when the catalogue is neither cached nor reachable. */
+export function useAvailableCatalogue() {
+  const query = useDrillCatalogue();
+  const downloadedDrills = useDownloadedDrills();
+  const needsFallback = !query.data && isQueryStalled(query) && downloadedDrills.length > 0;
+  return { ...query, data: needsFallback ? buildOfflineCatalogue(downloadedDrills) : query.data };
+}
+
+/** Uses a current download without a request, and an outdated one if the server is unreachable. */
+export function useDrill(drillId: string) {
+  const download = useDownloadedDrills().find(({ id }) => id === drillId);
+  const isOutdated = useOutdatedDrills().some(({ id }) => id === drillId);
+  const query = useQuery({
+    ...getDrillOptions({ path: { drill_id: drillId } }),
+    enabled: !download || isOutdated,
+  });
+  const usesDownload = download && (!isOutdated || isQueryStalled(query));
+  return usesDownload ? { ...query, data: download, error: null } : query;
+}
