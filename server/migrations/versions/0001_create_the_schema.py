@@ -408,6 +408,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_lessons_school_id"), "lessons", ["school_id"], unique=False)
     op.create_table(
+        "notice_claims",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "digest", "review", "remeasure", name="noticekind", native_enum=False, length=64
+            ),
+            nullable=False,
+        ),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notice_claims_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", "key", name=op.f("pk_notice_claims")),
+    )
+    op.create_table(
         "recordings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -963,6 +980,7 @@ def downgrade() -> None:
     op.drop_table("reusable_comments")
     op.drop_index(op.f("ix_recordings_user_id"), table_name="recordings")
     op.drop_table("recordings")
+    op.drop_table("notice_claims")
     op.drop_index(op.f("ix_lessons_school_id"), table_name="lessons")
     op.drop_table("lessons")
     op.drop_index(op.f("ix_console_sessions_administrator_id"), table_name="console_sessions")
