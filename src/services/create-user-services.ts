@@ -10,6 +10,7 @@ import { FileService } from './file.service';
 import { LessonService } from './lesson.service';
 import { ProfileService } from './profile.service';
 import { ReminderService } from './reminder.service';
+import { ReviewService } from './review.service';
 import type { DeviceScope, UserScope } from './scopes';
 import { SocketService } from './socket.service';
 import type { TokenService } from './token.service';
@@ -30,6 +31,9 @@ export async function createUserServices(
   const scope: UserScope = { device, userId, role, signal, stores, queryClient, files, socket };
   const consents = new ConsentService(scope);
 
+  // A rating changes the attempt, its report, the weak points, the missions and Home.
+  socket.subscribe('attempt:updated', () => void queryClient.invalidateQueries());
+
   return {
     ...scope,
     assessments: new AssessmentService(scope, consents),
@@ -39,6 +43,7 @@ export async function createUserServices(
     lessons: new LessonService(scope),
     profile: new ProfileService(scope),
     reminders: new ReminderService(scope),
+    reviews: new ReviewService(scope),
     uploadQueue: new UploadQueueService(scope, consents),
   };
 }
