@@ -8,7 +8,10 @@ from sqlalchemy import ColumnElement, and_, case, func, select
 
 from bandstep.attempts.models import Attempt
 from bandstep.courses.models import LessonCompletion, Task, TaskAssignment
+from bandstep.drills.service import productive_drill_submitted
 from bandstep.extensions import db
+from bandstep.feedback.models import ReviewReason
+from bandstep.feedback.review_queue import queue_review
 from bandstep.schools.models import User
 
 # These expressions belong in a query that joins Task and TaskAssignment.
@@ -40,3 +43,16 @@ def count_overdue_tasks(student_filter: ColumnElement[bool], today: date) -> Cou
         .group_by(User.id)
     )
     return Counter({row.id: row.task_count for row in rows})
+
+
+@productive_drill_submitted.connect
+def _queue_task_attempt(attempt: Attempt) -> None:
+    """An attempt that completes a task waits for the mentor even if the AI rates it."""
+    completed_tasks = (
+        select(Task.id)
+        .join_from(Task, TaskAssignment)
+        .where(TaskAssignment.student_id == attempt.user_id, Task.drill_id == attempt.drill_id)
+        .where(DONE_AT.is_not_distinct_from(attempt.created_at))
+    )
+    if db.session.scalar(select(completed_tasks.exists())):
+        queue_review(attempt, ReviewReason.TASK)

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from blinker import Signal
+
 from bandstep.attempts.answers import AnswerMismatchError, GroupAnswer
 from bandstep.attempts.groups import select_items
 from bandstep.attempts.models import Attempt, AttemptKind
@@ -14,6 +16,10 @@ from bandstep.drills.summaries import DrillSummary, get_drill_summary
 from bandstep.errors import NotFoundError
 from bandstep.feedback.service import start_feedback
 from bandstep.schools.models import User
+
+productive_drill_submitted = Signal(
+    "Sent with a new attempt, after it has joined the review queue."
+)
 
 
 @dataclass(frozen=True)
@@ -53,6 +59,7 @@ def submit_drill(student: User, upload: DrillUpload) -> Attempt:
     attempt, is_new = store_attempt(student, submission)
     if is_new and attempt.is_productive:
         start_feedback(attempt, upload.has_ai_consent)
+        productive_drill_submitted.send(attempt)
     elif is_new:
         schedule_wrong_items(attempt)
     return attempt

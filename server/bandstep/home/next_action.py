@@ -6,6 +6,8 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
+from bandstep.courses.school_dates import get_school_date
+from bandstep.courses.student_tasks import TaskProgress
 from bandstep.cycles.service import Cycle
 from bandstep.drills.recommendation import recommend_drill
 from bandstep.drills.summaries import DrillSummary
@@ -17,6 +19,7 @@ DRILLS_PER_MUST_WEAK_POINT = 2
 
 
 class NextActionKind(StrEnum):
+    TASK = "task"
     DIAGNOSTIC = "diagnostic"
     REMEASURE = "remeasure"
     DRILL = "drill"
@@ -29,6 +32,7 @@ class NextAction:
     """assessment_id is set for a diagnostic or a remeasure that has been started."""
 
     kind: NextActionKind
+    task: TaskProgress | None = None
     assessment_id: UUID | None = None
     drill: DrillSummary | None = None
     mission: MissionProgress | None = None
@@ -36,7 +40,10 @@ class NextAction:
 
 @dataclass(frozen=True)
 class StudentState:
+    """open_tasks is ordered by due date."""
+
     cycle: Cycle
+    open_tasks: list[TaskProgress]
     catalogue: list[DrillSummary]
     missions: list[MissionProgress]
     due_item_count: int
@@ -45,6 +52,12 @@ class StudentState:
 def select_next_action(state: StudentState) -> NextAction:
     """Return the action of the first rule that applies. One always does."""
     return next(action for rule in RULES if (action := rule(state)))
+
+
+def _find_due_task(state: StudentState) -> NextAction | None:
+    today = get_school_date(state.cycle.student.school)
+    task = next((entry for entry in state.open_tasks if entry.task.due_date <= today), None)
+    return NextAction(NextActionKind.TASK, task=task) if task else None
 
 
 def _find_due_remeasure(state: StudentState) -> NextAction | None:
@@ -108,6 +121,7 @@ def _select_drill(state: StudentState, criterion: Criterion) -> DrillSummary | N
 
 
 RULES: list[Callable[[StudentState], NextAction | None]] = [
+    _find_due_task,
     _find_due_remeasure,
     _find_unfinished_assessment,
     _find_must_drill,

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from bandstep.courses.student_tasks import TaskProgress, list_open_tasks
 from bandstep.cycles.service import Cycle, load_current_cycle
 from bandstep.drills.scheduled_items import count_due_items
 from bandstep.drills.summaries import list_drill_summaries
@@ -14,6 +15,7 @@ from bandstep.schools.models import User
 class Home:
     next_action: NextAction
     cycle: Cycle
+    tasks: list[TaskProgress]
     due_item_count: int
 
 
@@ -23,8 +25,9 @@ def load_home(student: User) -> Home:
     catalogue = list_drill_summaries(student)
     state = StudentState(
         cycle=cycle,
+        open_tasks=list_open_tasks(student),
         catalogue=catalogue,
         missions=sync_missions(cycle, catalogue),
         due_item_count=count_due_items(student),
     )
-    return Home(select_next_action(state), cycle, state.due_item_count)
+    return Home(select_next_action(state), cycle, state.open_tasks, state.due_item_count)
