@@ -12,6 +12,10 @@ const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
   /** Wednesday */
   weekday: { weekday: 'long' },
+  /** W */
+  weekdayInitial: { weekday: 'narrow' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
   /** 18:42 */
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -4,6 +4,7 @@ export interface LessonCompletion {
   /** Made on the phone, so that the server records a repeated request once. */
   id: string;
   lessonId: string;
+  completedAt: string;
 }
 
 export interface LessonCompletionsState {
