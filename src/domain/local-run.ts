@@ -1,7 +1,7 @@
-import type { GroupAnswer, GroupRun, GroupTimer, ItemGroup } from '@/api';
+import type { AssessmentGroup, GroupAnswer, GroupRun, GroupTimer, ItemGroup } from '@/api';
 
 import { getRecordingFile } from './audio-files';
-import { EMPTY_DRAFT, type GroupDraft } from './group-draft';
+import { countAnsweredItems, EMPTY_DRAFT, type GroupDraft } from './group-draft';
 
 /** The time to read the questions before a group's audio starts. */
 export const AUDIO_DELAY_SECONDS = 20;
@@ -18,7 +18,6 @@ export interface LocalRun {
   /** The deadline before any extension. */
   baseDeadlineMs: number;
   interruptionSeconds: number;
-  audioFileName: string | null;
   audioPositionSeconds: number;
   /** Since when the audio should have been advancing from its position. null if none is pending. */
   audioPendingSinceMs: number | null;
@@ -39,7 +38,6 @@ export function createLocalRun(group: ItemGroup, timer: GroupTimer): LocalRun {
     draft: EMPTY_DRAFT,
     baseDeadlineMs: Date.parse(timer.deadlineAt) - timer.interruptionSeconds * 1000,
     interruptionSeconds: timer.interruptionSeconds,
-    audioFileName: group.audio?.fileName ?? null,
     audioPositionSeconds: 0,
     audioPendingSinceMs: group.audio ? audioStartMs : null,
     unsentAnswer: null,
@@ -50,8 +48,23 @@ export function createLocalRun(group: ItemGroup, timer: GroupTimer): LocalRun {
   };
 }
 
-/** Returns the record of a run that only the server has, such as one from another phone. */
-export function restoreLocalRun(group: ItemGroup, run: GroupRun, isFinished: boolean): LocalRun {
+/** Returns the run to keep, given the server's state of its group. An unsent answer always wins. */
+export function reconcileRun(
+  { group, run, status }: AssessmentGroup,
+  localRun: LocalRun | undefined,
+): LocalRun | null {
+  const serverRun = run && restoreLocalRun(group, run, status === 'finished');
+  if (!localRun) return serverRun;
+  if (localRun.unsentAnswer) return localRun;
+
+  // A response can be older than localRun, so it replaces localRun in these two cases only.
+  const wasReopened =
+    !run && localRun.isFinishSent && countAnsweredItems(group, localRun.draft) === 0;
+  const wasFinishedElsewhere = Boolean(run?.finishedAt) && localRun.status === 'in_progress';
+  return wasReopened || wasFinishedElsewhere ? serverRun : localRun;
+}
+
+function restoreLocalRun(group: ItemGroup, run: GroupRun, isFinished: boolean): LocalRun {
   const recording = run.recording && {
     id: run.recording.id,
     fileName: getRecordingFile(run.recording).fileName,
@@ -68,10 +81,8 @@ export function restoreLocalRun(group: ItemGroup, run: GroupRun, isFinished: boo
 
 /** Returns the time left, which stands still during an interruption. */
 export function calculateRemainingSeconds(run: LocalRun, nowMs: number): number {
-  const extensionMs = Math.round(
-    sumInterruptionSeconds(run, run.audioPositionSeconds, nowMs) * 1000,
-  );
-  return (run.baseDeadlineMs + extensionMs - nowMs) / 1000;
+  const extensionSeconds = sumInterruptionSeconds(run, run.audioPositionSeconds, nowMs);
+  return (run.baseDeadlineMs + Math.round(extensionSeconds * 1000) - nowMs) / 1000;
 }
 
 /** Returns the run's total, including the time by which positionSeconds lags behind the clock. */

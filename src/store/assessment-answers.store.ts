@@ -21,8 +21,11 @@ export const assessmentAnswersDefinition: StoreDefinition<AssessmentAnswersState
 };
 
 /** Returns whether the phone holds an assessment answer that the server lacks. */
-export function hasUnsentAssessmentAnswers({ runs }: AssessmentAnswersState): boolean {
-  return Object.values(runs).some((run) => run.unsentAnswer !== null);
+export function hasUnsentAssessmentAnswers(state: AssessmentAnswersState): boolean {
+  return (
+    Object.values(state.runs).some((run) => run.unsentAnswer !== null) ||
+    Object.values(state.missingAnswerDrafts).some(({ text, recording }) => text || recording)
+  );
 }
 
 /** Merges the result of getChange into a run. It does nothing if the run has been removed. */
