@@ -7,7 +7,8 @@ import type { RouteTable } from '../types';
 export type FeedbackParams = {
   Consents: undefined;
   Feedback: { attemptId: string };
-  Review: { attemptId: string };
+  /** studentId keeps "open next" within that mentee's answers. */
+  Review: { attemptId: string; studentId?: string };
 };
 
 export const feedbackRoutes: RouteTable<keyof FeedbackParams> = {
