@@ -12,7 +12,7 @@ import { CURSOR_PAGINATION } from '@/lib/query-client';
 
 /** While language is loading, offline or failing, data stays in the language that loaded last. */
 export function useReport(assessmentId: string, language: Language) {
-  const { data, error, isPaused, refetch } = useQuery(
+  const { data, error, isFetching, isPaused, refetch } = useQuery(
     getReportOptions({ path: { assessment_id: assessmentId }, query: { lang: language } }),
   );
   // The library's keepPreviousData drops the previous data when the request fails.
@@ -20,7 +20,7 @@ export function useReport(assessmentId: string, language: Language) {
   if (data && data !== lastReport) setLastReport(data);
 
   const fallbackReport = lastReport?.assessmentId === assessmentId ? lastReport : undefined;
-  return { data: data ?? fallbackReport, error, isPaused, refetch };
+  return { data: data ?? fallbackReport, error, isFetching, isPaused, refetch };
 }
 
 /** Returns a student's reports, newest first. A mentor passes studentId. */

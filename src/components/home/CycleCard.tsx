@@ -4,6 +4,7 @@ import type { Cycle } from '@/api';
 import { AppText, Badge, Card, Icon, ProgressBar } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { joinCaption } from '@/domain/captions';
 import { calculateStepProgress, CYCLE_STEPS, getCycleStage } from '@/domain/cycle';
 
 import { formatCycleStage } from './cycle-stage-label';
@@ -31,7 +32,7 @@ export function CycleCard({ cycle, onPress }: { cycle: Cycle; onPress?: () => vo
       <View style={tw`flex-row items-center gap-1.5`}>
         <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-2`}>
           <AppText variant="bodyStrong">
-            {isPractising ? `${cycleName} · ${stageLabel}` : cycleName}
+            {isPractising ? joinCaption(cycleName, stageLabel) : cycleName}
           </AppText>
           <Badge
             {...STAGE_BADGES[getCycleStage(cycle)]}

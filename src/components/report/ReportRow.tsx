@@ -4,6 +4,7 @@ import type { ReportSummary } from '@/api';
 import { IconTile, ListRow, type ListRowProps } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { formatBand } from '@/domain/bands';
+import { joinCaption } from '@/domain/captions';
 
 interface ReportRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {
   report: ReportSummary;
@@ -20,7 +21,7 @@ export function ReportRow({ report, onPress, trailing }: ReportRowProps) {
     <ListRow
       leading={<IconTile icon="stats-chart" />}
       title={t(`report.titles.${report.kind}`)}
-      subtitle={`${formatDate(report.submittedAt, 'long')} · ${band}`}
+      subtitle={joinCaption(formatDate(report.submittedAt, 'long'), band)}
       trailing={trailing}
       onPress={onPress ?? openReport}
     />
