@@ -43,12 +43,16 @@ export class AudioCache {
 
   private async storeFile(apiPath: string, fileName: string, onProgress?: ProgressListener) {
     const { files, stores } = this.scope;
+    const isStored = await files.hasFile(fileName);
+    // A file that the cache did not fetch, such as an unsent recording, must never be evicted.
+    if (isStored && !stores.downloads.getState().cachedFileNames.includes(fileName)) return;
+
     // The name is saved before the transfer, so that a killed app leaves no untracked file.
     await stores.downloads.saveState(({ cachedFileNames }) => ({
       cachedFileNames: [...new Set([fileName, ...cachedFileNames])],
     }));
     await this.trimCache(MAX_FILE_COUNT);
-    if (!(await files.hasFile(fileName))) await files.downloadFile(apiPath, fileName, onProgress);
+    if (!isStored) await files.downloadFile(apiPath, fileName, onProgress);
   }
 
   private async trimCache(fileCount: number): Promise<void> {

@@ -55,17 +55,19 @@ export class UploadQueueService {
     return this.updateAttempt(attemptId, { draft });
   }
 
-  /** Removes an attempt, then its recording unless another attempt or a draft has it too. */
+  /** Removes an attempt, and its recording unless another attempt or a draft has it too. */
   async deleteAttempt({ id, draft: { recording } }: QueuedAttempt): Promise<void> {
     const { files, stores } = this.scope;
-    await this.removeAttempt(id);
-    const drafts = [
-      ...this.listAttempts().map((attempt) => attempt.draft),
+    const otherDrafts = [
+      ...this.listAttempts().flatMap((attempt) => (attempt.id === id ? [] : attempt.draft)),
       ...Object.values(stores.drafts.getState().draftsByKey),
     ];
-    if (recording && drafts.every((draft) => draft.recording?.id !== recording.id)) {
-      await files.deleteFile(recording.fileName);
+    // The file goes first: the feedback screen opens when the attempt leaves the queue, and it
+    // would start playing a file that is about to be deleted.
+    if (recording && otherDrafts.every((draft) => draft.recording?.id !== recording.id)) {
+      await files.deleteFile(recording.fileName).catch(console.warn);
     }
+    await this.removeAttempt(id);
   }
 
   /** Uploads without waiting for the backoff, and rejects if the upload fails again. */

@@ -56,7 +56,7 @@ export function KeyedResult({ attempt }: { attempt: Attempt }) {
               groupTitle={attempt.title}
               item={item}
               result={result}
-              onPlayClip={(clip) => playback.playClip(clip)}
+              onPlayClip={playback.playClip}
             />
           ))}
         </>

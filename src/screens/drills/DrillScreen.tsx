@@ -2,7 +2,6 @@ import type { Attempt, Drill } from '@/api';
 import { ConsentOffer } from '@/components/consents/ConsentOffer';
 import { DraftPlayer } from '@/components/drills/AttemptPlayer';
 import { PlayerBoundary } from '@/components/drills/PlayerBoundary';
-import { Notice } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { CRITERIA } from '@/domain/criteria';
 import { useAttempt } from '@/hooks/useAttempts';
@@ -43,9 +42,8 @@ function DrillPlayer({ drill, original }: { drill: Drill; original?: Attempt }) 
   const player = (
     <DraftPlayer
       target={{ kind: 'drill', drillId, versionId, group, rewriteOfId: original?.id }}
-      title={CRITERIA[drill.weakPointTag].name}
+      title={original ? t('drills.rewrite') : CRITERIA[drill.weakPointTag].name}
       initialText={original?.text ?? undefined}
-      notice={original?.text ? <Notice icon="create" message={t('drills.rewriteHint')} /> : null}
     />
   );
   return drill.isProductive ? <ConsentOffer skill={drill.skill}>{player}</ConsentOffer> : player;

@@ -1,0 +1,40 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAttempt } from './factories/attempts';
+import {
+  buildCatalogue,
+  buildDrill,
+  buildEssayDrill,
+  buildListeningDrill,
+  buildSection,
+  buildSpeakingDrill,
+} from './factories/drills';
+import { advanceTime, FakePhone } from './fake-phone';
+
+/** Returns a signed-in student's phone whose API has one drill per skill. Reading is a "must". */
+export async function createPracticePhone() {
+  const phone = new FakePhone();
+  const drills = [buildDrill(), buildListeningDrill(), buildEssayDrill(), buildSpeakingDrill()];
+  const sections = drills.map((drill) =>
+    buildSection(drill, { isWeak: drill.skill === 'R', must: drill.skill === 'R' }),
+  );
+  for (const drill of drills) phone.api.setResponse(`GET /drills/${drill.id}`, drill);
+  phone.api.setResponse('GET /drills', buildCatalogue({ sections }));
+  phone.api.setResponse('GET /content/audio/listening-hall.m4a', 'audio');
+  phone.api.setResponse('GET /missions', []);
+  phone.api.setResponse('POST /attempts', ({ body }) => buildAttempt({ id: body.id }));
+  await phone.signIn();
+  return phone;
+}
+
+export async function pressElement(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+}
+
+/** Answers both questions of the open Reading drill and submits it. */
+export async function submitReadingDrill() {
+  await pressElement('radio', /Not Given/);
+  fireEvent.changeText(screen.getByLabelText('Question 2'), 'parks');
+  await pressElement('button', 'Submit');
+}
