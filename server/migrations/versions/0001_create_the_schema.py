@@ -210,6 +210,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("school_id", "username", name=op.f("uq_users_school_id_username")),
     )
     op.create_index(op.f("ix_users_mentor_id"), "users", ["mentor_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_school_id_role_is_disabled"),
+        "users",
+        ["school_id", "role", "is_disabled"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_users_school_id_search_name_id"),
+        "users",
+        ["school_id", "search_name", "id"],
+        unique=False,
+    )
     op.create_table(
         "assessments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -244,6 +256,41 @@ def upgrade() -> None:
         postgresql_where=sa.text("submitted_at IS NULL"),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("administrator_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administrator_id"],
+            ["administrators.id"],
+            name=op.f("fk_audit_entries_administrator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_audit_entries_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_administrator_id"),
+        "audit_entries",
+        ["administrator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_school_id_id"), "audit_entries", ["school_id", "id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_user_id"), "audit_entries", ["user_id"], unique=False)
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -255,6 +302,58 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("administrator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "roster_import", "new_passwords", name="batchkind", native_enum=False, length=64
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "reading",
+                "preview",
+                "confirmed",
+                "hashing",
+                "saving",
+                "done",
+                "failed",
+                name="batchstatus",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("outcome", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administrator_id"],
+            ["administrators.id"],
+            name=op.f("fk_batches_administrator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_batches_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_batches")),
+    )
+    op.create_index(
+        op.f("ix_batches_administrator_id"), "batches", ["administrator_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_batches_school_id_created_at"),
+        "batches",
+        ["school_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "chat_channels",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -734,6 +833,38 @@ def upgrade() -> None:
         sa.UniqueConstraint("assessment_id", "skill", name=op.f("uq_missions_assessment_id_skill")),
     )
     op.create_table(
+        "roster_uploads",
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("file_bytes", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "preview", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("preview_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["batch_id"],
+            ["batches.id"],
+            name=op.f("fk_roster_uploads_batch_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("batch_id", name=op.f("pk_roster_uploads")),
+    )
+    op.create_table(
+        "slips",
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("encrypted_password", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["batch_id"], ["batches.id"], name=op.f("fk_slips_batch_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_slips_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("batch_id", "username", name=op.f("pk_slips")),
+    )
+    op.create_index(op.f("ix_slips_user_id"), "slips", ["user_id"], unique=False)
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -952,6 +1083,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_lesson_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_class_id"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(op.f("ix_slips_user_id"), table_name="slips")
+    op.drop_table("slips")
+    op.drop_table("roster_uploads")
     op.drop_table("missions")
     op.drop_table("measurements")
     op.drop_index(
@@ -993,14 +1127,23 @@ def downgrade() -> None:
     op.drop_table("class_courses")
     op.drop_index(op.f("ix_chat_channels_mentor_id"), table_name="chat_channels")
     op.drop_table("chat_channels")
+    op.drop_index(op.f("ix_batches_school_id_created_at"), table_name="batches")
+    op.drop_index(op.f("ix_batches_administrator_id"), table_name="batches")
+    op.drop_table("batches")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_audit_entries_user_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_school_id_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_administrator_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_index(
         op.f("ix_assessments_user_id"),
         table_name="assessments",
         postgresql_where=sa.text("submitted_at IS NULL"),
     )
     op.drop_table("assessments")
+    op.drop_index(op.f("ix_users_school_id_search_name_id"), table_name="users")
+    op.drop_index(op.f("ix_users_school_id_role_is_disabled"), table_name="users")
     op.drop_index(op.f("ix_users_mentor_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("drills")
