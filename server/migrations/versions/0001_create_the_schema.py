@@ -1044,6 +1044,14 @@ def upgrade() -> None:
         sa.Column("task_id", sa.Uuid(), nullable=False),
         sa.Column("student_id", sa.Uuid(), nullable=False),
         sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"],
+            ["attempts.id"],
+            name=op.f("fk_task_assignments_attempt_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["student_id"],
             ["users.id"],
@@ -1056,15 +1064,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("task_id", "student_id", name=op.f("pk_task_assignments")),
     )
     op.create_index(
-        op.f("ix_task_assignments_student_id_assigned_at"),
+        op.f("ix_task_assignments_attempt_id"), "task_assignments", ["attempt_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_task_assignments_student_id_done_at"),
         "task_assignments",
-        ["student_id", "assigned_at"],
+        ["student_id", "done_at"],
         unique=False,
     )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_task_assignments_student_id_assigned_at"), table_name="task_assignments")
+    op.drop_index(op.f("ix_task_assignments_student_id_done_at"), table_name="task_assignments")
+    op.drop_index(op.f("ix_task_assignments_attempt_id"), table_name="task_assignments")
     op.drop_table("task_assignments")
     op.drop_index(op.f("ix_review_queue_entries_student_id"), table_name="review_queue_entries")
     op.drop_table("review_queue_entries")
