@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { ChatChannel, ChatMessage } from '@/api';
 import { useUserServices } from '@/contexts/ServicesContext';
 import { buildThreadRows } from '@/domain/thread-rows';
+import { getErrorCode } from '@/lib/request-error';
 import { getThreadQueryKey } from '@/services/chat-cache';
 
 // Events are lost while the server's message queue is down.
@@ -39,6 +40,10 @@ export function useThread(channel: ChatChannel) {
   useEffect(() => {
     if (isVisible) return chat.trackVisibleChannel(channel.id);
   }, [chat, channel.id, isVisible]);
+  useEffect(() => {
+    // The mentor's pairing has ended. The new list no longer has the channel.
+    if (getErrorCode(query.error) === 'not_found') chat.cache.refetchChannels();
+  }, [chat, query.error]);
 
   return {
     query,

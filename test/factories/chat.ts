@@ -26,7 +26,7 @@ export function buildChannel(overrides: Partial<ChatChannel> = {}): ChatChannel 
     id: 'channel-1',
     studentId: 'student-1',
     mentorId: 'mentor-1',
-    partner: { id: 'mentor-1', displayName: 'Emma Walsh' },
+    partner: { id: 'mentor-1', displayName: 'Emma Walsh', searchName: 'emma walsh' },
     isReadOnly: false,
     lastMessage: null,
     lastMessageAt: overrides.lastMessage?.createdAt ?? null,

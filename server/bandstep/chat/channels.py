@@ -34,6 +34,7 @@ _PAIRINGS_WITHOUT_CHANNEL = select(User.id.label("student_id"), User.mentor_id).
 class Partner:
     id: UUID
     display_name: str
+    search_name: str
 
 
 @dataclass(frozen=True)
@@ -96,7 +97,7 @@ def _build_summary(row: Row[*tuple[Any, ...]]) -> ChannelSummary:
         id=row.id,
         student_id=row.student_id,
         mentor_id=row.mentor_id,
-        partner=Partner(row.partner_id, row.display_name),
+        partner=Partner(row.partner_id, row.display_name, row.search_name),
         is_read_only=row.is_read_only,
         last_message=row.ChatMessage,
         unread_count=row.unread_count,
@@ -121,6 +122,7 @@ def _select_summaries(role: Role) -> Select[*tuple[Any, ...]]:
             ChatChannel.student_id,
             ChatChannel.mentor_id,
             partner.display_name,
+            partner.search_name,
             partner.is_disabled,
             ChatMessage,
             unread_count.label("unread_count"),

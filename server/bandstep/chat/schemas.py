@@ -23,11 +23,15 @@ class ChatMessageSchema(ApiSchema):
     created_at = fields.DateTime(required=True)
 
 
+class ChatPartnerSchema(UserSummarySchema):
+    search_name = fields.String(required=True)
+
+
 class ChatChannelSchema(ApiSchema):
     id = fields.UUID(required=True)
     student_id = fields.UUID(required=True)
     mentor_id = fields.UUID(required=True)
-    partner = fields.Nested(UserSummarySchema, required=True)
+    partner = fields.Nested(ChatPartnerSchema, required=True)
     is_read_only = fields.Boolean(required=True)
     last_message = fields.Nested(ChatMessageSchema, required=True, allow_none=True)
     last_message_at = fields.DateTime(required=True, allow_none=True)

@@ -25,7 +25,11 @@ def test_new_pairing_has_an_empty_channel(student, mentor, student_client, mento
             "id": list_channels(mentor_client)[0]["id"],
             "studentId": str(student.id),
             "mentorId": str(mentor.id),
-            "partner": {"id": str(mentor.id), "displayName": "Emma Walsh"},
+            "partner": {
+                "id": str(mentor.id),
+                "displayName": "Emma Walsh",
+                "searchName": "emma walsh",
+            },
             "isReadOnly": False,
             "lastMessage": None,
             "lastMessageAt": None,
