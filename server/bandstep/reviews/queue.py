@@ -55,7 +55,7 @@ def fetch_queue_page(
     student_filter: ColumnElement[bool], limit: int, cursor: str | None = None
 ) -> QueuePage:
     """Return up to limit waiting attempts that follow cursor."""
-    statement = _select_entries(student_filter)
+    statement = select_entries(student_filter)
     waiting_count, oldest_queued_at = db.session.execute(
         statement.with_only_columns(func.count(), func.min(ReviewQueueEntry.queued_at))
     ).one()
@@ -77,7 +77,7 @@ def fetch_queue_page(
 
 def get_queue_position(student_filter: ColumnElement[bool], attempt_id: UUID) -> QueuePosition:
     """The next attempt is the one after attempt_id, or else the first other one in the queue."""
-    statement = _select_entries(student_filter).with_only_columns(ReviewQueueEntry.attempt_id)
+    statement = select_entries(student_filter).with_only_columns(ReviewQueueEntry.attempt_id)
     attempt_ids = list(db.session.scalars(statement.order_by(*_ORDER)))
     if attempt_id not in attempt_ids:
         return QueuePosition(None, len(attempt_ids), next(iter(attempt_ids), None))
@@ -89,14 +89,14 @@ def get_queue_position(student_filter: ColumnElement[bool], attempt_id: UUID) ->
 def count_waiting_attempts(student_filter: ColumnElement[bool]) -> Counter[UUID]:
     """Return the number of waiting attempts by student id. student_filter applies to User."""
     rows = db.session.execute(
-        _select_entries(student_filter)
+        select_entries(student_filter)
         .with_only_columns(User.id, func.count().label("waiting_count"))
         .group_by(User.id)
     )
     return Counter({row.id: row.waiting_count for row in rows})
 
 
-def _select_entries(student_filter: ColumnElement[bool]) -> Select[ReviewQueueEntry]:
+def select_entries(student_filter: ColumnElement[bool]) -> Select[ReviewQueueEntry]:
     """Other practice is left out while the AI is working on it."""
     return (
         select(ReviewQueueEntry)

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from bandstep.database import CreationTime, SchoolForeignKey, UserForeignKey, UuidPrimaryKey
@@ -51,7 +51,11 @@ class School(Base):
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (UniqueConstraint("school_id", "username"),)
+    __table_args__ = (
+        UniqueConstraint("school_id", "username"),
+        Index(None, "school_id", "search_name", "id"),
+        Index(None, "school_id", "role", "is_disabled"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     school_id: Mapped[SchoolForeignKey]

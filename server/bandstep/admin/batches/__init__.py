@@ -1,0 +1,1 @@
+"""Changes that issue passwords, and the slips that show them."""

@@ -1,0 +1,1 @@
+"""Courses, and the classes that take them."""

@@ -1,0 +1,15 @@
+from flask_wtf import FlaskForm
+from wtforms import SelectField
+
+from bandstep.admin.accounts.fields import parse_name
+from bandstep.admin.forms import LineField, allow_blank
+from bandstep.scoring.criteria import Skill
+
+
+class CourseForm(FlaskForm):
+    title = LineField("Title", parse_name)
+    skill = SelectField(
+        "Skill",
+        choices=[("", "Several skills"), *((skill, skill.name.title()) for skill in Skill)],
+        coerce=allow_blank(Skill),
+    )

@@ -1,0 +1,1 @@
+"""The school's progress at a glance, and as a workbook."""

@@ -1,0 +1,1 @@
+"""Which mentor each student has."""
