@@ -41,7 +41,7 @@ def save_task(mentor: User, task_id: UUID, task_input: TaskInput) -> Task:
         validate_upcoming_date(mentor.school, "dueDate", task_input.due_date)
     if (task_input.lesson_id, task_input.drill_id) != (task.lesson_id, task.drill_id):
         _validate_material(mentor, task_input)
-        # New assignments, so that earlier work on the new lesson or drill does not count.
+        # The assignments are created again, so that the task is open for everyone.
         db.session.execute(delete(TaskAssignment).filter_by(task_id=task_id))
 
     task.mentor_id = mentor.id
@@ -128,7 +128,7 @@ def _validate_material(mentor: User, task_input: TaskInput) -> None:
 
 
 def _replace_assignments(task: Task, student_ids: set[UUID]) -> None:
-    """A student who has the task already keeps their assigned_at, and so their completion."""
+    """A student who has the task already keeps their completion."""
     db.session.execute(
         delete(TaskAssignment).where(
             TaskAssignment.task_id == task.id, TaskAssignment.student_id.not_in(student_ids)

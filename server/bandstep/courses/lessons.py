@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload, undefer
 
 from bandstep.content.models import Course, CourseLesson, Lesson
+from bandstep.courses.completion import complete_lesson_tasks
 from bandstep.courses.models import ClassCourse, LessonCompletion
 from bandstep.errors import NotFoundError
 from bandstep.extensions import db
@@ -72,11 +73,14 @@ def load_lesson(user: User, lesson_id: UUID) -> LessonProgress:
 def record_lesson_completion(student: User, lesson_id: UUID, completion_id: UUID) -> None:
     """Record that student finished a lesson. A repeated completion_id changes nothing."""
     lesson = load_lesson(student, lesson_id).lesson
-    db.session.execute(
+    completion = db.session.scalar(
         insert(LessonCompletion)
         .values(id=completion_id, user_id=student.id, lesson_id=lesson.id)
         .on_conflict_do_nothing()
+        .returning(LessonCompletion)
     )
+    if completion:
+        complete_lesson_tasks(completion)
 
 
 def load_last_lesson_times(student_filter: ColumnElement[bool]) -> dict[UUID, datetime | None]:

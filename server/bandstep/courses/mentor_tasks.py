@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, true
+from sqlalchemy import Select, func, select
 
 from bandstep.attempts.models import Attempt
 from bandstep.courses.classes import build_active_mentee_filter
-from bandstep.courses.completion import DONE_AT, IS_TASK_ATTEMPT
 from bandstep.courses.models import Task, TaskAssignment
 from bandstep.courses.student_tasks import TaskProgress
 from bandstep.errors import NotFoundError
@@ -63,18 +62,12 @@ def fetch_assigned_task_page(
 
 def load_task_detail(mentor: User, task_id: UUID) -> TaskDetail:
     """Return a task that a mentee of mentor has, whoever assigned it, or raise NotFoundError."""
-    attempt = (
-        select(Attempt.id, Attempt.score, Attempt.max_score)
-        .where(IS_TASK_ATTEMPT)
-        .order_by(Attempt.created_at)
-        .limit(1)
-        .lateral()
-    )
     rows = db.session.execute(
         select_visible_assignments(mentor)
         .join(Task, Task.id == TaskAssignment.task_id)
-        .outerjoin(attempt, true())
-        .with_only_columns(Task, User.id, User.display_name, DONE_AT, *attempt.c)
+        .outerjoin(Attempt, Attempt.id == TaskAssignment.attempt_id)
+        .with_only_columns(Task, User.id, User.display_name, TaskAssignment.done_at)
+        .add_columns(Attempt.id, Attempt.score, Attempt.max_score)
         .where(Task.id == task_id)
         .order_by(User.search_name)
     ).all()
@@ -90,7 +83,7 @@ def _summarize_tasks(mentor: User, tasks: Sequence[Task]) -> list[TaskSummary]:
     rows = db.session.execute(
         select_visible_assignments(mentor)
         .join(Task, Task.id == TaskAssignment.task_id)
-        .with_only_columns(Task.id, func.count(), func.count(DONE_AT))
+        .with_only_columns(Task.id, func.count(), func.count(TaskAssignment.done_at))
         .where(Task.id.in_(tasks_by_id))
         .group_by(Task.id)
         .order_by(Task.created_at.desc(), Task.id.desc())

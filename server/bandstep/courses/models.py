@@ -103,13 +103,20 @@ class Task(Base):
 
 
 class TaskAssignment(Base):
-    """One student's share of a task. completion.py derives whether it is done."""
+    """One student's share of a task. Only completion.py sets done_at and attempt_id.
+
+    They are stored, so that finding the open tasks does not read a student's whole history.
+    """
 
     __tablename__ = "task_assignments"
-    __table_args__ = (Index(None, "student_id", "assigned_at"),)
+    __table_args__ = (Index(None, "student_id", "done_at"),)
 
     task_id: Mapped[UUID] = mapped_column(
         ForeignKey("tasks.id", ondelete="CASCADE"), primary_key=True
     )
     student_id: Mapped[UserForeignKey] = mapped_column(primary_key=True)
     assigned_at: Mapped[CreationTime]
+    done_at: Mapped[datetime | None]
+    attempt_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("attempts.id", ondelete="SET NULL"), index=True
+    )

@@ -2,12 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
 
-from bandstep.courses.completion import DONE_AT
 from bandstep.courses.models import Task, TaskAssignment
 from bandstep.extensions import db
 from bandstep.schools.models import User
@@ -15,16 +13,16 @@ from bandstep.schools.models import User
 MAX_DONE_TASK_COUNT = 10
 
 _TASK_STATEMENT = (
-    select(Task, DONE_AT)
+    select(Task, TaskAssignment.done_at)
     .join_from(Task, TaskAssignment)
     .where(TaskAssignment.student_id == bindparam("student_id"))
 )
-_OPEN_TASK_STATEMENT = _TASK_STATEMENT.where(DONE_AT.is_(None)).order_by(
+_OPEN_TASK_STATEMENT = _TASK_STATEMENT.where(TaskAssignment.done_at.is_(None)).order_by(
     Task.due_date, TaskAssignment.assigned_at
 )
 _DONE_TASK_STATEMENT = (
-    _TASK_STATEMENT.where(DONE_AT.is_not(None))
-    .order_by(TaskAssignment.assigned_at.desc())
+    _TASK_STATEMENT.where(TaskAssignment.done_at.is_not(None))
+    .order_by(TaskAssignment.done_at.desc())
     .limit(MAX_DONE_TASK_COUNT)
 )
 
@@ -56,10 +54,10 @@ def list_open_tasks(student: User) -> list[TaskProgress]:
 
 
 def list_student_tasks(student: User) -> list[TaskProgress]:
-    """Return student's open tasks, then the most recently assigned of the finished ones."""
+    """Return student's open tasks, then the most recently finished ones."""
     return list_open_tasks(student) + _load_tasks(_DONE_TASK_STATEMENT, student)
 
 
-def _load_tasks(statement: Select[Task, Any], student: User) -> list[TaskProgress]:
+def _load_tasks(statement: Select[Task, datetime | None], student: User) -> list[TaskProgress]:
     rows = db.session.execute(statement, {"student_id": student.id})
     return [TaskProgress(task, {student.id: done_at}) for task, done_at in rows]

@@ -17,9 +17,7 @@ from bandstep.errors import NotFoundError
 from bandstep.feedback.service import start_feedback
 from bandstep.schools.models import User
 
-productive_drill_submitted = Signal(
-    "Sent with a new attempt, after it has joined the review queue."
-)
+drill_submitted = Signal("Sent with a new attempt. A productive one is in the review queue.")
 
 
 @dataclass(frozen=True)
@@ -57,11 +55,13 @@ def submit_drill(student: User, upload: DrillUpload) -> Attempt:
         rewrite_of_id=upload.rewrite_of_id,
     )
     attempt, is_new = store_attempt(student, submission)
-    if is_new and attempt.is_productive:
+    if not is_new:
+        return attempt
+    if attempt.is_productive:
         start_feedback(attempt, upload.has_ai_consent)
-        productive_drill_submitted.send(attempt)
-    elif is_new:
+    else:
         schedule_wrong_items(attempt)
+    drill_submitted.send(attempt)
     return attempt
 
 
