@@ -73,6 +73,7 @@ export class FakePhone {
   /** Stops the app and leaves storage, the keychain and files exactly as they are now. */
   async killApp() {
     const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const storedFiles = new Map(this.fileStorage.files);
     const { keychainTokens } = this;
     const { isReachable } = this.api;
 
@@ -86,6 +87,7 @@ export class FakePhone {
 
     await AsyncStorage.clear();
     await AsyncStorage.multiSet(storedEntries);
+    storedFiles.forEach((content, path) => this.fileStorage.files.set(path, content));
     this.keychainTokens = keychainTokens;
     this.api.isReachable = isReachable;
   }

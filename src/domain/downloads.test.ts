@@ -3,10 +3,10 @@ import { buildDrill, buildListeningDrill } from '@test/factories/drills';
 import { formatByteSize, summarizeDownload } from './downloads';
 
 test.each([
-  [1, 'en', '1 KB'],
-  [999_000, 'en', '999 KB'],
-  [999_001, 'en', '1 MB'],
-  [1_440_000, 'es', '1,4 MB'],
+  [1, 'en', '1\u00a0KB'],
+  [999_000, 'en', '999\u00a0KB'],
+  [999_001, 'en', '1\u00a0MB'],
+  [1_440_000, 'es', '1,4\u00a0MB'],
 ])('%i bytes in %s read %s', (byteCount, locale, expectedText) => {
   expect(formatByteSize(byteCount, locale)).toBe(expectedText);
 });

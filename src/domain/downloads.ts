@@ -45,6 +45,6 @@ export function sumByteSizes(drills: DrillSummary[]): number {
 /** Returns "12 KB" or "1.4 MB", with the decimal separator of locale. */
 export function formatByteSize(byteCount: number, locale: string): string {
   const kilobytes = Math.ceil(byteCount / 1_000);
-  if (kilobytes < 1_000) return `${kilobytes} KB`;
-  return `${(kilobytes / 1_000).toLocaleString(locale, { maximumFractionDigits: 1 })} MB`;
+  if (kilobytes < 1_000) return `${kilobytes}\u00a0KB`;
+  return `${(kilobytes / 1_000).toLocaleString(locale, { maximumFractionDigits: 1 })}\u00a0MB`;
 }

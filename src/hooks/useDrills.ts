@@ -26,6 +26,8 @@ export function useDrill(drillId: string) {
     ...getDrillOptions({ path: { drill_id: drillId } }),
     enabled: !download || isOutdated,
   });
-  const usesDownload = download && (!isOutdated || isQueryStalled(query));
-  return usesDownload ? { ...query, data: download, error: null } : query;
+  if (!download) return query;
+  if (!isOutdated || isQueryStalled(query)) return { ...query, data: download, error: null };
+  // The cached response can be as old as the download.
+  return query.isFetching ? { ...query, data: undefined } : query;
 }

@@ -11,5 +11,7 @@ export function useHasUnsentWork(): boolean {
     useStore(stores.assessmentAnswers, hasUnsentAssessmentAnswers),
     useStore(stores.lessonCompletions, (state) => state.unsentCompletions.length > 0),
     useStore(stores.outbox, selectHasUnsentMessages),
+    useStore(stores.consents, (state) => state.unsentWithdrawalKinds.length > 0),
+    useStore(stores.reviewDrafts, (state) => Object.keys(state.unsentDrafts).length > 0),
   ].includes(true);
 }

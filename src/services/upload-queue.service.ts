@@ -16,8 +16,8 @@ import { getErrorCode, isRetryableError } from '@/lib/request-error';
 import type { QueuedAttempt } from '@/store/upload-queue.store';
 
 import type { ConsentService } from './consent.service';
-import type { UserScope } from './scopes';
 import { RetryLoop } from './retry-loop';
+import type { UserScope } from './scopes';
 
 /** Saves each submitted attempt on the phone, then uploads the attempts one at a time, in order. */
 export class UploadQueueService {

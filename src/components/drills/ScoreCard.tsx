@@ -18,7 +18,12 @@ export function ScoreCard({ attempt }: { attempt: Attempt }) {
   return (
     <Card style={tw`flex-row items-center gap-4`}>
       <View accessible role="img" aria-label={formatResult(t, attempt)}>
-        <ProgressRing size="medium" progress={score / maxScore} label={`${score}/${maxScore}`} />
+        <ProgressRing
+          size="medium"
+          progress={score / maxScore}
+          label={`${score}/${maxScore}`}
+          labelVariant={score >= 10 ? 'subheading' : 'heading'}
+        />
       </View>
       <View style={tw`flex-1 gap-0.5`}>
         <AppText role="heading" variant="heading">

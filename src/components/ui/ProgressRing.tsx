@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { ColorName } from '@/constants/theme';
+import type { ColorName, TextVariant } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAnimatedProgress } from '@/hooks/useAnimatedProgress';
 
@@ -21,6 +21,8 @@ interface ProgressRingProps extends ProgressProps {
   /** The text in the centre. */
   label: string;
   labelColor?: ColorName;
+  /** Overrides the size's text style, for a label that would touch the ring. */
+  labelVariant?: TextVariant;
   size?: keyof typeof SIZES;
 }
 
@@ -31,6 +33,7 @@ export function ProgressRing({
   color = 'primary',
   trackColor = 'track',
   labelColor = 'text',
+  labelVariant,
 }: ProgressRingProps) {
   const { tw, colors } = useTheme();
   const { diameter, strokeWidth, variant } = SIZES[size];
@@ -56,7 +59,7 @@ export function ProgressRing({
           />
         </Svg>
       </View>
-      <AppText variant={variant} color={labelColor} maxFontSizeMultiplier={1.15}>
+      <AppText variant={labelVariant ?? variant} color={labelColor} maxFontSizeMultiplier={1.15}>
         {label}
       </AppText>
     </View>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
+import type { DrillSummary } from '@/api';
 import { DrillRow } from '@/components/drills/DrillRow';
 import { DownloadAllCard } from '@/components/offline/DownloadControls';
 import { RemoveDownloadsSheet } from '@/components/offline/RemoveDownloadsSheet';
-import type { DrillSummary } from '@/api';
 import {
   CardListItem,
   EmptyState,
