@@ -6,6 +6,7 @@ test('a mentor assigns a lesson, and the student finishes it offline', async ({
 }) => {
   const { mentor, student } = await runScenario('accounts/create_pair');
   await mentorApp.signIn(mentor);
+  await mentorApp.getField('Search mentees').fill('trần');
   await mentorApp.getButton('Linh Tran').click();
   await mentorApp.getButton('Assign a task').click();
   await mentorApp.getButton('Choose a lesson or drill').click();

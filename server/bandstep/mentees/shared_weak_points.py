@@ -3,9 +3,10 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from statistics import median
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import Select, bindparam, exists, func, select
 
 from bandstep.assessments.bands import load_current_profiles
 from bandstep.attempts.models import Attempt
@@ -94,20 +95,12 @@ def _get_group_weight(students: list[WeakStudent]) -> tuple[int, float]:
 def _load_drill_candidates(
     mentor: User, criteria: list[Criterion]
 ) -> defaultdict[Criterion, list[_DrillCandidate]]:
-    is_assigned = exists().where(
-        Task.mentor_id == mentor.id,
-        Task.drill_id == Drill.id,
-        Task.due_date >= get_school_date(mentor.school),
-    )
-    has_attempt = exists().where(Attempt.user_id == User.id, Attempt.drill_id == Drill.id)
-    seen_student_ids = select(User.id).where(
-        build_active_mentee_filter(mentor), has_attempt.correlate_except(Attempt)
-    )
-    rows = db.session.execute(
-        select(Drill, is_assigned, func.array(seen_student_ids.scalar_subquery()))
-        .where(Drill.criterion.in_(criteria), ~Drill.is_retired)
-        .order_by(Drill.is_productive, Drill.id)
-    )
+    parameters = {
+        "mentor_id": mentor.id,
+        "today": get_school_date(mentor.school),
+        "criteria": criteria,
+    }
+    rows = db.session.execute(_CANDIDATE_STATEMENT, parameters)
     candidates = defaultdict(list)
     for row in rows:
         candidates[row.Drill.criterion].append(_DrillCandidate(*row))
@@ -125,3 +118,23 @@ def _select_drill(candidates: list[_DrillCandidate], students: list[WeakStudent]
         return distance > MAX_BAND_DISTANCE, candidate.is_assigned, seen_count, distance
 
     return min(candidates, key=get_rank).drill
+
+
+def _build_candidate_statement() -> Select[*tuple[Any, ...]]:
+    is_assigned = exists().where(
+        Task.mentor_id == bindparam("mentor_id"),
+        Task.drill_id == Drill.id,
+        Task.due_date >= bindparam("today"),
+    )
+    has_attempt = exists().where(Attempt.user_id == User.id, Attempt.drill_id == Drill.id)
+    seen_student_ids = select(User.id).where(
+        User.mentor_id == bindparam("mentor_id"), has_attempt.correlate_except(Attempt)
+    )
+    return (
+        select(Drill, is_assigned, func.array(seen_student_ids.scalar_subquery()))
+        .where(Drill.criterion.in_(bindparam("criteria")), ~Drill.is_retired)
+        .order_by(Drill.is_productive, Drill.id)
+    )
+
+
+_CANDIDATE_STATEMENT = _build_candidate_statement()

@@ -11,7 +11,9 @@ blocks:
   - kind: paragraph
     text: Read the words on both sides of each gap and decide what is missing. Is it a name, a price, a date or a thing? If it is a thing, does the grammar need one or more than one? It is much easier to catch a word when you know what kind of word is coming.
   - kind: example
-    text: "The question says “___ are provided for all walkers”, with a limit of one word. You hear: “Bring your own lunch, but we’ll give everyone waterproof maps.”"
+    text: |-
+      The question says “___ are provided for all walkers”, with a limit of one word.
+      You hear: “Bring your own lunch, but we’ll give everyone waterproof maps.”
     note: The verb “are” tells you to expect a plural, and “we’ll give” means “provided”. The answer is “maps”. “Map” is wrong, and “waterproof maps” breaks the word limit.
   - kind: heading
     text: Know your letters and numbers
@@ -26,7 +28,9 @@ blocks:
       - In phone numbers, 0 is “oh” or “zero”, and “double five” is 55.
       - “Six pounds fifty” is £6.50, and “a quarter to nine” is 8.45.
   - kind: example
-    text: "The form says “Name: Anna ___” and “Fee: £___”. You hear: “It’s Anna Graye, G-R-A-Y-E.” “Thank you. That’s fourteen pounds twenty, please.”"
+    text: |-
+      The form says “Name: Anna ___” and “Fee: £___”.
+      You hear: “It’s Anna Graye, G-R-A-Y-E.” “Thank you. That’s fourteen pounds twenty, please.”
     note: The name sounds like the colour, but the letters give “Graye”. The fee is 14.20. Use digits, which are quicker and safer than words, and leave out the pound sign because it is already on the form.
   - kind: heading
     text: Check what you wrote

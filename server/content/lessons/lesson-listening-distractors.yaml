@@ -15,14 +15,18 @@ blocks:
       - A plan did not happen. Listen for “we were going to”, “I’d hoped to” and “I would, if”.
       - One person suggests something and the other refuses. Listen for “I’m not sure”, “the trouble is” and “I’d rather”.
   - kind: example
-    text: "The form says “Class meets in Room ___”. You hear: “We’re normally in Room 4. That’s being painted, so they offered us Room 9, but it was too small. We’ve ended up in Room 6.”"
+    text: |-
+      The form says “Class meets in Room ___”.
+      You hear: “We’re normally in Room 4. That’s being painted, so they offered us Room 9, but it was too small. We’ve ended up in Room 6.”
     note: “Normally” warns you that Room 4 is about to change, and “but” cancels Room 9. “We’ve ended up in” gives the result, so the answer is 6.
   - kind: heading
     text: The last thing is not always right
   - kind: paragraph
     text: Some students always choose the last detail that they hear. That works in easy questions, but in harder ones the speakers often return to an earlier idea without naming it again. Keep every option in mind until the topic changes.
   - kind: example
-    text: "The question asks how two students will collect their data. You hear: “We could do interviews.” “An online survey would be quicker.” “But hardly anyone replied to our last one.” “True. Let’s stick with your idea, then.”"
+    text: |-
+      The question asks how two students will collect their data.
+      You hear: “We could do interviews.” “An online survey would be quicker.” “But hardly anyone replied to our last one.” “True. Let’s stick with your idea, then.”
     note: The survey is the last method named, but it is rejected. “Your idea” points back to the first suggestion, so the answer is interviews.
   - kind: heading
     text: Read the question exactly

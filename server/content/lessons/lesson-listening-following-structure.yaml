@@ -18,14 +18,18 @@ blocks:
   - kind: paragraph
     text: The order in which you hear things is not always the order in which they happen. In a flow chart, or a question about what comes first, pay special attention to “before”, “after” and “until”.
   - kind: example
-    text: "The flow chart says “Wash the wool. Then ___ it. Then spin it.” You hear: “Once the wool has been washed, it’s almost ready for spinning. Before that, though, we have to comb it.”"
+    text: |-
+      The flow chart says “Wash the wool. Then ___ it. Then spin it.”
+      You hear: “Once the wool has been washed, it’s almost ready for spinning. Before that, though, we have to comb it.”
     note: You hear spinning straight after washing, but “before that” puts another step between them. The answer is “comb”.
   - kind: heading
     text: Walk through a map
   - kind: paragraph
     text: Before a map question, find the starting point and read every label. Those places will be used to guide you. As you listen, move your finger along the route. Remember that left and right depend on the way you are walking. North, south, east and west never change.
   - kind: example
-    text: "You start at the bottom of a map. You hear: “Go up to the fountain and turn right. The ticket office is on your left, just beyond the bank.”"
+    text: |-
+      You start at the bottom of a map.
+      You hear: “Go up to the fountain and turn right. The ticket office is on your left, just beyond the bank.”
     note: After the turn you are walking towards the right side of the map, so your left is the top. Choose the building above the path. “Just beyond” means that you pass the bank first.
   - kind: heading
     text: If you get lost

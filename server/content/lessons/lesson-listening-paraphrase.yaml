@@ -18,14 +18,18 @@ blocks:
   - kind: paragraph
     text: Questions often use short, formal words, while speakers use longer, everyday phrases. Before the recording starts, look at each option and ask yourself how you would say it to a friend.
   - kind: example
-    text: "The question asks why a woman likes her gym. The options are “It is cheap”, “It is conveniently located” and “It has modern equipment”. You hear: “The equipment has seen better days, and it’s hardly cheap, but I can be there two minutes after leaving my desk.”"
+    text: |-
+      The question asks why a woman likes her gym. The options are “It is cheap”, “It is conveniently located” and “It has modern equipment”.
+      You hear: “The equipment has seen better days, and it’s hardly cheap, but I can be there two minutes after leaving my desk.”
     note: Two minutes from her desk means “conveniently located”. You hear “equipment” and “cheap”, but both belong to wrong options. The right option shares no important word with the recording.
   - kind: heading
     text: Paraphrase around a gap
   - kind: paragraph
     text: In a completion question, the missing word is exactly the word that you hear. It is the words around the gap that change. Their order can change too, so the answer may come before the phrase that tells you it is the answer. Try to hold the whole sentence in your mind until the speaker finishes it.
   - kind: example
-    text: "The notes say “The bridge was closed because of damage caused by ___”. You hear: “Ice had opened up cracks in the stone, so the council stopped people from crossing.”"
+    text: |-
+      The notes say “The bridge was closed because of damage caused by ___”.
+      You hear: “Ice had opened up cracks in the stone, so the council stopped people from crossing.”
     note: “Opened up cracks” is the damage, and “stopped people from crossing” means closed. The answer, “ice”, is the last word of the note but the first word that you hear.
   - kind: heading
     text: Learn from every drill

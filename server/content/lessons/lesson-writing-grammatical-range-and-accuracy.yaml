@@ -11,7 +11,9 @@ blocks:
   - kind: paragraph
     text: "Every sentence needs a main clause: a subject and a verb that make sense alone. “Because fuel is expensive” is not a sentence, since the reader is still waiting for the main idea. The opposite error is to join two complete sentences with only a comma."
   - kind: example
-    text: "Wrong: “Fuel is expensive, many people take the bus.” Right: “Because fuel is expensive, many people take the bus.”"
+    text: |-
+      Wrong: “Fuel is expensive, many people take the bus.”
+      Right: “Because fuel is expensive, many people take the bus.”
     note: A comma alone cannot join two main clauses. Add a joining word such as “because” or “so”, or use a full stop.
   - kind: heading
     text: Add range for a reason
@@ -24,14 +26,18 @@ blocks:
       - "A conditional shows a possible result: If fares were lower, more people would travel by train."
       - "A passive puts the action first: The bottles are washed and reused."
   - kind: example
-    text: "Simple: “Some people live in villages. They need cars. There are few buses.” Combined: “People who live in villages need cars because there are few buses.”"
+    text: |-
+      Simple: “Some people live in villages. They need cars. There are few buses.”
+      Combined: “People who live in villages need cars because there are few buses.”
     note: One sentence now shows who needs cars and why. Notice that “they” disappears, because a clause has only one subject.
   - kind: heading
     text: Check for common errors
   - kind: paragraph
     text: "Keep three minutes at the end for checking. First, find each verb and its subject, and see whether they agree. Next, check the tense: a finished time, such as “in 2010”, needs the past simple. Finally, look at the nouns. A singular countable noun needs a word such as “a” or “the” before it, and uncountable nouns such as “advice” never take -s."
   - kind: example
-    text: "Wrong: “The cost of new houses are serious problem.” Right: “The cost of new houses is a serious problem.”"
+    text: |-
+      Wrong: “The cost of new houses are serious problem.”
+      Right: “The cost of new houses is a serious problem.”
     note: The subject is “the cost”, not “houses”, so the verb is singular. “Problem” is countable and needs “a”.
   - kind: tip
     text: Most writers repeat the same two or three errors. Find yours in your feedback, and read your answer once for each of them.

@@ -11,7 +11,9 @@ blocks:
   - kind: paragraph
     text: "Words such as “good”, “bad” and “thing” tell the reader very little. When you notice one, ask yourself: good in what way? Which thing? Avoid conversational words too, such as “kids”, “stuff” and “loads of”."
   - kind: example
-    text: "Vague: “Factories do bad things to rivers.” Precise: “Factories pollute rivers with chemical waste.”"
+    text: |-
+      Vague: “Factories do bad things to rivers.”
+      Precise: “Factories pollute rivers with chemical waste.”
     note: Both sentences have six words, but the second tells us what happens and how.
   - kind: heading
     text: Learn words in pairs
@@ -35,7 +37,10 @@ blocks:
   - kind: paragraph
     text: Your introduction should put the question in your own words. Do not replace each word with a synonym, because few synonyms mean exactly the same. Read the question, look away and write the whole idea in a new way. It is fine to repeat a basic term, such as “university”, if no other word fits.
   - kind: example
-    text: "Question: “Many people cannot afford to buy a home.” Weak: “Numerous humans cannot afford to acquire a habitat.” Better: “Home ownership has become too expensive for many people.”"
+    text: |-
+      Question: “Many people cannot afford to buy a home.”
+      Weak: “Numerous humans cannot afford to acquire a habitat.”
+      Better: “Home ownership has become too expensive for many people.”
     note: “Humans” and “habitat” belong in a biology lesson. The better version changes the structure and keeps the meaning.
   - kind: tip
     text: Spelling counts, and the exam has no spell check. Keep a list of the words that you get wrong, and look for them when you check your work.

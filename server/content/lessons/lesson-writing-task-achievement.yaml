@@ -16,7 +16,9 @@ blocks:
       - "The limits: which words make it narrower, such as “children”, “only” or “the best way”?"
       - "The instruction: do you need an opinion, two views, causes, solutions, or more than one of these?"
   - kind: example
-    text: "Question: “The best way to protect wild animals is to teach children about them. Do you agree?” Position: “Education helps, but protecting the places where animals live is more effective.”"
+    text: |-
+      Question: “The best way to protect wild animals is to teach children about them. Do you agree?”
+      Position: “Education helps, but protecting the places where animals live is more effective.”
     note: The words “the best way” ask you to compare. An essay that only explains why animals matter is on the topic, but it does not answer the question.
   - kind: heading
     text: Develop each idea
@@ -32,7 +34,9 @@ blocks:
   - kind: paragraph
     text: "A report needs an overview: one or two sentences that state the main pattern. Ask what is highest, what is lowest and what changed most. Then support the overview with selected figures. Do not add opinions or reasons that the chart does not show."
   - kind: example
-    text: "Data: over ten years, a café’s daily sales of tea fell from 90 cups to 40, while coffee rose from 50 to 120. Overview: “Overall, coffee replaced tea as the more popular drink.”"
+    text: |-
+      Data: over ten years, a café’s daily sales of tea fell from 90 cups to 40, while coffee rose from 50 to 120.
+      Overview: “Overall, coffee replaced tea as the more popular drink.”
     note: The overview needs no numbers. Adding “because young people prefer coffee” would be a guess.
   - kind: tip
     text: Before you write your conclusion, read the question again. If it has two parts, check that you can point to a paragraph for each.

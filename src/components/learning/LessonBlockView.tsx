@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { LessonBlock } from '@/api';
 import { AppText, Card, Icon, type IconName } from '@/components/ui';
-import type { Tone } from '@/constants/theme';
+import { FONTS, type Tone } from '@/constants/theme';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -11,6 +11,9 @@ interface BlockProps {
   /** The colour of the lesson's skill. */
   tone: Tone;
 }
+
+/** Matches "Wrong:" or "You hear:" at the start of a line. */
+const LINE_LABEL_PATTERN = /^[A-Z][A-Za-z ]{1,15}:(?= )/;
 
 const BLOCK_COMPONENTS = {
   heading: HeadingBlock,
@@ -65,7 +68,9 @@ function ExampleBlock({ block, tone }: BlockProps) {
     <Card style={tw`gap-0 overflow-hidden p-0`}>
       <View style={tw`gap-1.5 p-4`}>
         <BlockLabel icon="chatbox-ellipses" tone={tone} label={t('learning.lesson.example')} />
-        <ParagraphBlock block={block} tone={tone} />
+        {block.text.split('\n').map((line, index) => (
+          <ExampleLine key={index} line={line} />
+        ))}
       </View>
       {block.note ? (
         <AppText selectable style={tw`px-4 py-3 bg-${tone}Tint`}>
@@ -73,6 +78,18 @@ function ExampleBlock({ block, tone }: BlockProps) {
         </AppText>
       ) : null}
     </Card>
+  );
+}
+
+function ExampleLine({ line }: { line: string }) {
+  const label = LINE_LABEL_PATTERN.exec(line)?.[0] ?? '';
+  return (
+    <AppText selectable variant="passage">
+      <AppText variant="passage" style={{ fontFamily: FONTS.strong.family }}>
+        {label}
+      </AppText>
+      {line.slice(label.length)}
+    </AppText>
   );
 }
 

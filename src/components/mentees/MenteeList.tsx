@@ -6,7 +6,7 @@ import { CardListItem, EmptyState, SectionHeader, useScrollProps } from '@/compo
 import { SearchField } from '@/components/ui/SearchField';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { searchMentees } from '@/domain/mentees';
+import { matchesName } from '@/domain/names';
 
 import { MenteeRow } from './MenteeRow';
 import { NoMenteesState } from './NoMenteesState';
@@ -23,7 +23,7 @@ export function MenteeList({ mentees, hero, onRefresh }: MenteeListProps) {
   const { tw } = useTheme();
   const scrollProps = useScrollProps(onRefresh);
   const [searchText, setSearchText] = useState('');
-  const matches = searchMentees(mentees, searchText);
+  const matches = mentees.filter((mentee) => matchesName(mentee, searchText));
   const sections = [
     { title: t('mentees.needsAttention'), data: matches.filter(needsAttention) },
     { title: t('mentees.onTrack'), data: matches.filter((mentee) => !needsAttention(mentee)) },
