@@ -96,7 +96,7 @@ def _prompt_for_password() -> str:
         f"Password (at least {service.MIN_PASSWORD_LENGTH} characters)",
         hide_input=True,
         confirmation_prompt=True,
-        type=service.parse_password,
+        type=click.types.FuncParamType(service.parse_password),
     )
     return password
 

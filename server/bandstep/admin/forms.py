@@ -1,13 +1,13 @@
 """Form parts that every area shares."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from http import HTTPStatus
 from typing import Any, TypeVar
 
 from flask import render_template
 from flask.typing import ResponseReturnValue
 from flask_wtf import FlaskForm
-from wtforms import StringField
+from wtforms import SelectChoice, StringField
 
 from bandstep.admin.text import normalize_line
 
@@ -45,6 +45,14 @@ class LineField(StringField):
         if self.raw_data:
             return normalize_line(self.raw_data[0])
         return "" if self.data is None else str(self.data)
+
+
+def build_choices(
+    labelled_values: Iterable[tuple[object, str]], blank_label: str | None = None
+) -> list[SelectChoice]:
+    """Return a select field's choices, after a blank one if blank_label is given."""
+    choices = [SelectChoice(str(value), label) for value, label in labelled_values]
+    return [SelectChoice("", blank_label), *choices] if blank_label else choices
 
 
 def allow_blank(convert: Callable[[str], ValueT]) -> Callable[[object], ValueT | None]:

@@ -32,6 +32,7 @@ CSV_VARIANTS = {
     "value spellings": CLEAN_CSV.replace("Walsh,mentor", "Walsh,Teacher").replace(
         "emma,6.5", "EMMA,Band ６.５"
     ),
+    "exponent": CLEAN_CSV.replace("6.5", "6.5E+00"),
     "blank markers": CLEAN_CSV.replace(",,,", ",-,N/A,TBC"),
     "text formula": CLEAN_CSV.replace("00042", '="00042"'),
     "reversed columns": "\n".join(
@@ -149,6 +150,11 @@ def test_every_error_of_a_row_is_listed():
 
 def test_name_without_a_username_is_an_error():
     assert list_problem_cells(parse_csv("name,username\nAnn Lee,")) == [(2, "Username (B)")]
+
+
+@pytest.mark.parametrize("row", ["thao,Tr?n Th?o", "Total,25"])
+def test_damaged_name_or_total_is_an_error(row):
+    assert list_problem_cells(parse_csv(f"username,name\n{row}")) == [(2, "Name (B)")]
 
 
 def test_unquoted_decimal_comma_is_an_error():

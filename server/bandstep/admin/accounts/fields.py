@@ -18,7 +18,7 @@ MAX_USERNAME_LENGTH = 64
 TARGET_BANDS = [step / 2 for step in range(int(MIN_TARGET_BAND * 2), int(MAX_BAND * 2) + 1)]
 
 _USERNAME_PATTERN = re.compile(rf"\w[\w.@-]{{0,{MAX_USERNAME_LENGTH - 1}}}")
-_BAND_PATTERN = re.compile(r"(?:band |ielts )?(\d{1,2}(?:[.,]\d+)?)", re.IGNORECASE)
+_BAND_PATTERN = re.compile(r"(?:band |ielts )?(\d{1,2}(?:[.,]\d+)?(?:e\+0+)?)", re.IGNORECASE)
 _ROLE_BY_WORD = {
     **dict.fromkeys(["student", "mentee", "learner", "pupil"], Role.STUDENT),
     **dict.fromkeys(["mentor", "teacher", "tutor", "coach", "instructor"], Role.MENTOR),

@@ -8,7 +8,7 @@ from bandstep.admin.accounts.dates import parse_date
 from bandstep.admin.accounts.fields import TARGET_BANDS, parse_email, parse_name, parse_username
 from bandstep.admin.accounts.service import AccountDetails, find_account
 from bandstep.admin.classes.service import list_class_choices
-from bandstep.admin.forms import LineField, allow_blank
+from bandstep.admin.forms import LineField, allow_blank, build_choices
 from bandstep.admin.pairings.service import list_mentor_choices
 from bandstep.schools.models import DEFAULT_TARGET_BAND, Role, User
 
@@ -16,7 +16,9 @@ from bandstep.schools.models import DEFAULT_TARGET_BAND, Role, User
 class AccountForm(FlaskForm):
     display_name = LineField("Name", parse_name)
     username = LineField("Username", parse_username, description="Used to sign in to the app.")
-    role = SelectField("Role", choices=[(role, role.title()) for role in Role], coerce=Role)
+    role = SelectField(
+        "Role", choices=build_choices((role, role.title()) for role in Role), coerce=Role
+    )
     email = LineField(
         "Email address (optional)",
         parse_email,
@@ -27,7 +29,7 @@ class AccountForm(FlaskForm):
     mentor_id = SelectField("Mentor", coerce=allow_blank(UUID))
     target_band = SelectField(
         "Target band",
-        choices=[(band, str(band)) for band in TARGET_BANDS],
+        choices=build_choices((band, str(band)) for band in TARGET_BANDS),
         coerce=float,
         default=DEFAULT_TARGET_BAND,
     )
@@ -40,7 +42,7 @@ class AccountForm(FlaskForm):
         mentors = [
             choice for choice in list_mentor_choices(school_id) if not user or choice[0] != user.id
         ]
-        self.mentor_id.choices = [("", "No mentor"), *mentors]
+        self.mentor_id.choices = build_choices(mentors, "No mentor")
 
     def validate_username(self, field: Field) -> None:
         if field.data and find_account(self._school_id, field.data) not in (None, self._user):
@@ -63,4 +65,4 @@ class NewAccountForm(AccountForm):
 
     def __init__(self, school_id: UUID) -> None:
         super().__init__(school_id)
-        self.class_id.choices = [("", "No class"), *list_class_choices(school_id)]
+        self.class_id.choices = build_choices(list_class_choices(school_id), "No class")

@@ -2,7 +2,7 @@ from flask_wtf import FlaskForm
 from wtforms import SelectField
 
 from bandstep.admin.accounts.fields import parse_name
-from bandstep.admin.forms import LineField, allow_blank
+from bandstep.admin.forms import LineField, allow_blank, build_choices
 from bandstep.scoring.criteria import Skill
 
 
@@ -10,6 +10,6 @@ class CourseForm(FlaskForm):
     title = LineField("Title", parse_name)
     skill = SelectField(
         "Skill",
-        choices=[("", "Several skills"), *((skill, skill.name.title()) for skill in Skill)],
+        choices=build_choices([(skill, skill.name.title()) for skill in Skill], "Several skills"),
         coerce=allow_blank(Skill),
     )

@@ -1,12 +1,12 @@
 from flask_wtf import FlaskForm
-from wtforms import SelectField, TextAreaField
+from wtforms import SelectChoice, SelectField, TextAreaField
 from wtforms.validators import DataRequired, Length
 from wtforms.widgets import NumberInput
 
 from bandstep.admin.accounts.fields import parse_name
-from bandstep.admin.forms import LineField, allow_blank
+from bandstep.admin.forms import LineField, allow_blank, build_choices
 from bandstep.admin.lessons.markup import format_markup, parse_markup
-from bandstep.admin.lessons.service import LessonDetails, group_drill_choices
+from bandstep.admin.lessons.service import LessonDetails, list_linkable_drills
 from bandstep.admin.text import normalize_lines
 from bandstep.content.models import Lesson
 from bandstep.scoring.criteria import Criterion
@@ -25,10 +25,10 @@ class LessonForm(FlaskForm):
     title = LineField("Title", parse_name)
     criterion = SelectField(
         "Criterion",
-        choices=[
-            ("", "General"),
-            *((item, f"{item.skill.name.title()}: {item.display_name}") for item in Criterion),
-        ],
+        choices=build_choices(
+            [(item, f"{item.skill.name.title()}: {item.display_name}") for item in Criterion],
+            "General",
+        ),
         coerce=allow_blank(Criterion),
     )
     minutes = LineField("Minutes to read", _parse_minutes, default=5, widget=NumberInput())
@@ -49,7 +49,10 @@ class LessonForm(FlaskForm):
     def __init__(self, lesson: Lesson) -> None:
         saved_values = {"obj": lesson, "text": format_markup(lesson.blocks)} if lesson.id else {}
         super().__init__(**saved_values)
-        self.drill_id.choices = {"None": [("", "No drill")], **group_drill_choices(lesson.drill_id)}
+        self.drill_id.choices = [SelectChoice("", "No drill")] + [
+            SelectChoice(drill_id, f"{title} (band {band:g})", optgroup=skill.name.title())
+            for drill_id, title, skill, band in list_linkable_drills(lesson.drill_id)
+        ]
 
     def build_details(self) -> LessonDetails:
         return LessonDetails(

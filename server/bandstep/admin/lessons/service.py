@@ -1,4 +1,3 @@
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -11,7 +10,7 @@ from bandstep.admin.courses.catalogue import build_available_filter
 from bandstep.content.format.lessons import LessonBlock
 from bandstep.content.models import Course, CourseLesson, Drill, Lesson
 from bandstep.extensions import db
-from bandstep.scoring.criteria import Criterion
+from bandstep.scoring.criteria import Criterion, Skill
 
 
 @dataclass(frozen=True)
@@ -40,17 +39,13 @@ def list_addable_lessons(course: Course) -> Sequence[Lesson]:
     return [lesson for lesson in lessons if lesson not in course.lessons]
 
 
-def group_drill_choices(linked_drill_id: str | None) -> dict[str, list[tuple[str, str]]]:
-    """Return the id and label of each drill by skill. A retired one is left out unless linked."""
-    drills = db.session.execute(
+def list_linkable_drills(linked_drill_id: str | None) -> Sequence[tuple[str, str, Skill, float]]:
+    """Return each drill's id, title, skill and band. A retired one is left out unless linked."""
+    return db.session.execute(
         select(Drill.id, Drill.title, Drill.skill, Drill.band)
         .where(~Drill.is_retired | (Drill.id == linked_drill_id))
         .order_by(Drill.skill, Drill.title)
-    )
-    choices = defaultdict(list)
-    for drill_id, title, skill, band in drills:
-        choices[skill.name.title()].append((drill_id, f"{title} (band {band:g})"))
-    return dict(choices)
+    ).all()
 
 
 def save_lesson(administrator: Administrator, lesson: Lesson, details: LessonDetails) -> None:

@@ -11,6 +11,7 @@ from bandstep.admin.roster.columns import CLASS_SEPARATOR, Column
 from bandstep.admin.roster.files import read_sheets
 from bandstep.admin.roster.results import Roster, RosterAccount, RosterProblem
 from bandstep.admin.roster.rows import AccountRow, find_account_rows
+from bandstep.admin.text import quote_text
 from bandstep.schools.identifiers import normalize_username
 
 ValueT = TypeVar("ValueT")
@@ -65,7 +66,7 @@ def _parse_account(
         )
     account = RosterAccount(
         username=parse_cell(Column.USERNAME, fields.parse_username) or "",
-        display_name=parse_cell(Column.NAME, fields.parse_name),
+        display_name=parse_cell(Column.NAME, _parse_display_name),
         role=parse_cell(Column.ROLE, fields.parse_role),
         class_names=parse_cell(Column.CLASS, _parse_class_names) or (),
         mentor=parse_cell(Column.MENTOR, normalize_username),
@@ -88,6 +89,17 @@ def _read_value(row: AccountRow, column: Column) -> str:
         raise ValueError("The username is missing.")
     is_optional = column not in (Column.USERNAME, Column.NAME)
     return "" if is_optional and text.lower() in _BLANK_MARKERS else text
+
+
+def _parse_display_name(text: str) -> str:
+    # Excel's plain "CSV" format writes "?" for each letter that its code page lacks.
+    if "?" in text or "\N{REPLACEMENT CHARACTER}" in text:
+        raise ValueError(
+            f"{quote_text(text)} has lost some letters. Save the original as “CSV UTF-8” or .xlsx."
+        )
+    if not any(character.isalpha() for character in text):
+        raise ValueError(f"{quote_text(text)} is not a name. Correct it, or delete the row.")
+    return fields.parse_name(text)
 
 
 def _parse_class_names(text: str) -> tuple[str, ...]:
