@@ -1,6 +1,7 @@
 // The browser preview: the phone app with browser stand-ins for the device adapters.
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Linking } from 'react-native';
 
 import { App } from '@/App';
 import { createServices } from '@/services/create-services';
@@ -25,5 +26,8 @@ const services = createServices({
 services.preferences.subscribe(({ language }) => {
   document.documentElement.lang = language;
 });
+
+// react-native-web has no openSettings, and a page cannot open the browser's settings.
+Linking.openSettings = async () => alert("Change this permission in the browser's site settings.");
 
 registerRootComponent(() => createElement(App, { services }));

@@ -10,6 +10,7 @@ import { expect, runScenario, test } from '../support/fixtures';
 import { answerKeyedItems, startRecording, stopRecording, writeEssay } from '../support/player';
 import { captureScreen } from '../support/screenshots';
 
+const REMEASURE_NUMBERS_WITH_MAP = [2, 4];
 const ESSAY_OPENING =
   'Many students now work while they study. In my view, a few hours a week bring real benefits.\n\nFirstly, a job teaches them to plan their time.';
 
@@ -45,7 +46,6 @@ test('introduction and Listening', async ({ app, page }) => {
   await app.getButton(app.t('common.cancel')).click();
   await answerKeyedItems(app);
 
-  await page.reload();
   await captureWhenShown(app, 'player.audio.phases.playing', 'listening');
   await app.getButton(app.t('common.close')).click();
   await captureWhenShown(app, 'player.leave.confirm', 'leave');
@@ -123,6 +123,30 @@ test('remeasure', async ({ app, page }) => {
   await app.getButton(app.t('assessment.introduction.start.remeasure')).click();
   await expect(app.getButton(app.t('common.skills.R'))).toBeVisible();
   await captureScreen(page, 'assessment-remeasure-in-progress');
+});
+
+test("the forms' maps", async ({ app, page }) => {
+  const captureMap = async (name: string) => {
+    await startGroup(app);
+    await app.getTab(app.t('player.tabs.figure')).click();
+    await captureScreen(page, `assessment-map-${name}`);
+  };
+  const { student } = await runScenario('accounts/create_pair');
+  await app.signIn(student, '/assessment');
+  await beginDiagnostic(app);
+  await openSection(app, 'L');
+  await skipGroup(app);
+  await captureMap('diagnostic');
+
+  for (const formNumber of [1, 2, 3, 4]) {
+    await runScenario('learning/complete_assessment', { user_id: student.id });
+    await runScenario('learning/advance_days', { user_id: student.id, day_count: 8 });
+    if (!REMEASURE_NUMBERS_WITH_MAP.includes(formNumber)) continue;
+    await page.goto('/assessment');
+    await app.getButton(app.t('assessment.introduction.start.remeasure')).click();
+    await openSection(app, 'L');
+    await captureMap(`remeasure-${formNumber}`);
+  }
 });
 
 test('missing answer with the microphone denied', async ({ app, page }) => {

@@ -46,6 +46,6 @@ export function buildGroupAnswer(group: ItemGroup, draft: GroupDraft): GroupAnsw
   };
 }
 
-function getAnswerValues(item: Item, draft: GroupDraft): string[] {
+export function getAnswerValues(item: Item, draft: GroupDraft): string[] {
   return (draft.answers[item.id] ?? []).filter((value) => value.trim() !== '');
 }

@@ -72,7 +72,7 @@ export class Recorder {
     });
     return () => {
       subscription.remove();
-      clearInterval(this.pollTimer);
+      void this.stopTake();
     };
   }
 

@@ -6,6 +6,8 @@ import { countWords } from '@/domain/words';
 export type DraftListener = (draft: GroupDraft) => void | Promise<void>;
 
 export interface PlayerState {
+  /** The open tab of an essay. */
+  essayPane: 'task' | 'answer';
   draft: GroupDraft;
   wordCount: number;
   /** The outcome of the latest write, or null while there is nothing to save. */
@@ -22,6 +24,7 @@ export type PlayerStore = StoreApi<PlayerState>;
 /** Returns the in-memory state of one open item group. Each field subscribes to its own part. */
 export function createPlayerStore(initialDraft: GroupDraft, onChange: DraftListener): PlayerStore {
   return createStore<PlayerState>((setState, getState) => ({
+    essayPane: initialDraft.text ? 'answer' : 'task',
     draft: initialDraft,
     wordCount: countWords(initialDraft.text),
     saveStatus: initialDraft.text ? 'saved' : null,

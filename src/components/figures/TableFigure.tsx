@@ -7,6 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { TextWithBlanks } from './TextWithBlanks';
 
 const MIN_COLUMN_CHARACTER_COUNT = 7;
+const BOLD_WIDTH_FACTOR = 1.2;
 
 export function TableFigure({ table }: { table: FigureTable }) {
   const { tw } = useTheme();
@@ -42,5 +43,6 @@ export function TableFigure({ table }: { table: FigureTable }) {
 /** Returns the length of a column's longest word, so that its share of the width fits that word. */
 function measureColumn({ columns, rows }: FigureTable, index: number): number {
   const words = [columns, ...rows].flatMap((row) => row[index]?.split(' ') ?? []);
-  return Math.max(MIN_COLUMN_CHARACTER_COUNT, ...words.map((word) => word.length));
+  const widthFactor = index === 0 ? BOLD_WIDTH_FACTOR : 1;
+  return Math.max(MIN_COLUMN_CHARACTER_COUNT, ...words.map((word) => word.length * widthFactor));
 }

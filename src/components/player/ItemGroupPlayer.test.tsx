@@ -58,6 +58,15 @@ describe('keyed items', () => {
     expect(getLatestDraft().answers).toEqual({ q1: ['B'] });
   });
 
+  test('submitting one option of a Choose TWO asks first', async () => {
+    await renderItem(chooseTwo);
+    await pressOption('checkbox', 'A. Cost');
+
+    await pressButton('Submit');
+
+    expect(screen.getByText(/^Question 1 asks for TWO answers/)).toBeOnTheScreen();
+  });
+
   test('a matching item shows the option chosen in its sheet', async () => {
     await renderItem({ questionType: 'matching_headings', interaction: 'matching' });
 

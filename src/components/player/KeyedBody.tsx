@@ -17,17 +17,31 @@ export function KeyedBody({ group, store, timing, notice }: PlayerBodyProps) {
   const buildPane = (value: 'questions' | 'passage' | 'figure', content: ReactNode): Pane => ({
     value,
     label: t(`player.tabs.${value}`),
-    content: <ScreenBody>{content}</ScreenBody>,
+    content,
   });
   const panes = [
     buildPane('questions', <QuestionList group={group} store={store} notice={notice} />),
   ];
   if (group.passage.length > 0) {
     panes.push(
-      buildPane('passage', <PassageView title={group.title} paragraphs={group.passage} />),
+      buildPane(
+        'passage',
+        <ScreenBody>
+          <PassageView title={group.title} paragraphs={group.passage} />
+        </ScreenBody>,
+      ),
     );
   }
-  if (group.figure) panes.push(buildPane('figure', <FigureView figure={group.figure} />));
+  if (group.figure) {
+    panes.push(
+      buildPane(
+        'figure',
+        <ScreenBody>
+          <FigureView figure={group.figure} />
+        </ScreenBody>,
+      ),
+    );
+  }
 
   return (
     <>

@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import type { ItemGroup } from '@/api';
 import { Button, ConfirmSheet, ErrorNotice, Notice, ScreenFooter } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
-import { countAnsweredItems, findProductiveItem, isItemAnswered } from '@/domain/group-draft';
+import { countAnsweredItems, findProductiveItem } from '@/domain/group-draft';
 import { findEssayExcess } from '@/domain/words';
 import { playSubmitHaptic } from '@/lib/haptics';
-import type { Translate } from '@/lib/i18n';
-import type { PlayerState, PlayerStore } from '@/store/player.store';
+import type { PlayerStore } from '@/store/player.store';
 
+import { describeIncompleteAnswer } from './incomplete-answer';
 import type { SubmitOptions } from './player-props';
 
 interface PlayerFooterProps {
@@ -25,6 +25,7 @@ export function PlayerFooter({ group, store, submit, isTimed }: PlayerFooterProp
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isRecording = useStore(store, (state) => state.stopRecording !== null);
   const hasSaveFailed = useStore(store, (state) => state.saveStatus === 'failed');
+  const essayPane = useStore(store, (state) => state.essayPane);
   const isBlank = useStore(store, ({ draft }) => countAnsweredItems(group, draft) === 0);
   const isTooLong = useStore(
     store,
@@ -43,14 +44,25 @@ export function PlayerFooter({ group, store, submit, isTimed }: PlayerFooterProp
   const handlePress = () => {
     setHasTriedSubmit(true);
     if (isAnswerMissing) return;
-    const message = describeIncompleteAnswer(t, group, store.getState(), isTimed);
+    const message = describeIncompleteAnswer(t, group, store.getState().draft, isTimed);
     if (message) setWarning(message);
     else submitDraft();
   };
 
+  const isAwaitingTake = isRecording || (isAnswerMissing && interaction === 'recording');
   // The keyboard and the record button each need the footer's space.
-  if (isKeyboardVisible || isRecording || (isAnswerMissing && interaction === 'recording'))
-    return null;
+  if (isKeyboardVisible || isAwaitingTake) return null;
+  if (interaction === 'essay' && essayPane === 'task') {
+    return (
+      <ScreenFooter>
+        <Button
+          icon="create"
+          label={t('player.essay.write')}
+          onPress={() => store.setState({ essayPane: 'answer' })}
+        />
+      </ScreenFooter>
+    );
+  }
   return (
     <ScreenFooter>
       {hasSaveFailed && <Notice tone="danger" message={t('player.saveFailed')} />}
@@ -75,28 +87,4 @@ export function PlayerFooter({ group, store, submit, isTimed }: PlayerFooterProp
       />
     </ScreenFooter>
   );
-}
-
-/** Returns what to confirm before submitting, or null if the answer is complete. */
-function describeIncompleteAnswer(
-  t: Translate,
-  group: ItemGroup,
-  { draft, wordCount }: PlayerState,
-  isTimed: boolean,
-): string | null {
-  const productiveItem = findProductiveItem(group);
-  const blankNumbers = group.items
-    .filter((item) => !isItemAnswered(item, draft))
-    .map((item) => item.number);
-  if (blankNumbers.length > 0) {
-    if (productiveItem) return t('player.incomplete.noAnswer');
-    return t('player.incomplete.blanks', {
-      count: blankNumbers.length,
-      numbers: blankNumbers.join(', '),
-    });
-  }
-  const minimum = productiveItem?.minWordCount ?? 0;
-  return isTimed && wordCount < minimum
-    ? t('player.incomplete.shortEssay', { wordCount, minimum })
-    : null;
 }

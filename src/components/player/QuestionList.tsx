@@ -1,8 +1,9 @@
 import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { Figure, Item } from '@/api';
 import { FigureView } from '@/components/figures/FigureView';
-import { AppText, Card } from '@/components/ui';
+import { AppText, Card, useScrollProps } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { hasLetterOptions, isLabellingItem, startsOptionList } from '@/domain/items';
 
@@ -11,8 +12,13 @@ import type { PlayerBodyProps } from './player-props';
 
 export function QuestionList({ group, store, notice }: PlayerBodyProps) {
   const { tw } = useTheme();
+  const scrollProps = useScrollProps();
   return (
-    <>
+    <KeyboardAwareScrollView
+      {...scrollProps}
+      bottomOffset={24}
+      contentContainerStyle={[scrollProps.contentContainerStyle, tw`gap-3.5`]}
+    >
       {notice}
       <View style={tw`gap-1`}>
         <AppText role="heading" variant="heading">
@@ -40,7 +46,7 @@ export function QuestionList({ group, store, notice }: PlayerBodyProps) {
           </View>
         );
       })}
-    </>
+    </KeyboardAwareScrollView>
   );
 }
 

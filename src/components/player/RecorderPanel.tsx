@@ -42,7 +42,12 @@ export function RecorderPanel({ recorder, speakingTime, isAboveFooter }: Recorde
   const levelMeter = !isIdle && <LevelMeter recorder={recorder} height={isStacked ? 56 : 28} />;
 
   return (
-    <View style={[tw`gap-2 px-5 pt-3`, { paddingBottom: 16 + (isAboveFooter ? 0 : bottomInset) }]}>
+    <View
+      style={[
+        tw`gap-2 border-t border-border px-5 pt-4`,
+        { paddingBottom: 16 + (isAboveFooter ? 0 : bottomInset) },
+      ]}
+    >
       <RecorderNotice recorder={recorder} />
       {!isStacked && levelMeter}
       <View style={tw`items-center gap-4 ${isStacked ? '' : 'flex-row justify-around'}`}>

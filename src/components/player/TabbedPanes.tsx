@@ -7,22 +7,26 @@ import { useTheme } from '@/contexts/ThemeContext';
 // `display: none` would destroy the native views, and with them the scroll position and the caret.
 const HIDDEN_PANE_STYLE = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as const;
 
-export interface Pane {
-  value: string;
+export interface Pane<Value = string> {
+  value: Value;
   label: string;
   content: ReactNode;
 }
 
-interface TabbedPanesProps {
-  panes: Pane[];
-  value: string;
-  onChange: (value: string) => void;
+interface TabbedPanesProps<Value> {
+  panes: Pane<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
 }
 
 /** Shows one pane at a time and keeps the others mounted. A single pane has no tabs. */
-export function TabbedPanes({ panes, value, onChange }: TabbedPanesProps) {
+export function TabbedPanes<Value extends string>({
+  panes,
+  value,
+  onChange,
+}: TabbedPanesProps<Value>) {
   const { tw } = useTheme();
-  const selectPane = (selectedValue: string) => {
+  const selectPane = (selectedValue: Value) => {
     Keyboard.dismiss();
     onChange(selectedValue);
   };

@@ -27,7 +27,7 @@ export function TakePanel({ recorder, recording }: TakePanelProps) {
   const playback = usePlayback(file.uri);
 
   return (
-    <View style={tw`gap-1 px-5 pb-3 pt-2`}>
+    <View style={tw`gap-1 border-t border-border px-5 pb-3 pt-2`}>
       <RecorderNotice recorder={recorder} />
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
         <AppText role="heading" variant="subheading">

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { AssessmentFallback } from '@/components/assessment/AssessmentSkeleton';
+import { AssessmentFallback } from '@/components/assessment/AssessmentFallback';
 import { ItemGroupPlayer } from '@/components/player/ItemGroupPlayer';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserServices } from '@/contexts/ServicesContext';

@@ -106,7 +106,10 @@ describe('submitting', () => {
 
   test('explains a reopened section and offers it again', async () => {
     const phone = createEssayPhone();
-    phone.api.setResponse(SUBMIT_ROUTE, { status: 'in_progress', reopenedSkills: ['W'] });
+    phone.api.setResponse(SUBMIT_ROUTE, () => {
+      phone.assessment.sections[0].groups[0].run = null;
+      return { status: 'in_progress', reopenedSkills: ['W'] };
+    });
     await finishEssay(phone, '');
 
     await pressButton('Submit and see report');

@@ -1,6 +1,6 @@
+import { AssessmentSkeleton } from '@/components/assessment/AssessmentFallback';
 import { AssessmentIntroduction } from '@/components/assessment/AssessmentIntroduction';
 import { AssessmentOverview } from '@/components/assessment/AssessmentOverview';
-import { AssessmentSkeleton } from '@/components/assessment/AssessmentSkeleton';
 import { QueryBoundary, Screen, ScreenHeader } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { findOpenAssessmentId } from '@/domain/assessment-progress';

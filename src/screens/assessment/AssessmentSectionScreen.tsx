@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { AssessmentFallback } from '@/components/assessment/AssessmentSkeleton';
+import { AssessmentFallback } from '@/components/assessment/AssessmentFallback';
 import { GroupIntroduction } from '@/components/assessment/GroupIntroduction';
 import { SectionComplete } from '@/components/assessment/SectionComplete';
 import { TimedGroup } from '@/components/assessment/TimedGroup';

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { Attempt, ItemGroup } from '@/api';
-import { AssessmentFallback } from '@/components/assessment/AssessmentSkeleton';
+import { AssessmentFallback } from '@/components/assessment/AssessmentFallback';
 import { ConsentOffer } from '@/components/consents/ConsentOffer';
 import { ItemGroupPlayer } from '@/components/player/ItemGroupPlayer';
 import { Notice } from '@/components/ui';
