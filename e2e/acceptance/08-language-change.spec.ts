@@ -14,5 +14,5 @@ test('another language translates the report, and criteria stay English', async 
 
   await expect(app.getText('Lo que te frena')).toBeVisible();
   await expect(app.getButton('Lexical Resource Escritura · 5.5, a 1.5 del objetivo')).toBeVisible();
-  await expect(app.getText(/^Para la banda 6\.0, /)).toBeVisible();
+  await expect(app.getText(/^Para llegar a la banda 6\.0, /)).toBeVisible();
 });

@@ -7,7 +7,7 @@ const POINT_INSET = 28;
 const MIN_LABEL_SPACING = 56;
 const BAND_PADDING = 0.5;
 const LABEL_GAP = 14;
-const LABEL_HEIGHT = 11;
+const LABEL_HEIGHT = 14;
 
 interface ChartPoint {
   x: number;
@@ -63,5 +63,5 @@ export function layOutChart<Entry extends { band: number }>(
 /** Puts a label above its point, or below it if the target line would cross the label. */
 function calculateLabelY(pointY: number, targetY: number): number {
   const isTargetJustAbove = targetY < pointY && pointY - targetY <= LABEL_GAP + LABEL_HEIGHT;
-  return isTargetJustAbove ? pointY + LABEL_GAP + LABEL_HEIGHT : pointY - LABEL_GAP;
+  return isTargetJustAbove ? pointY + LABEL_GAP + LABEL_HEIGHT / 2 : pointY - LABEL_GAP;
 }

@@ -1,4 +1,5 @@
 import { CardList, ErrorNotice, IconTile, Notice, SectionHeader, SwitchRow } from '@/components/ui';
+import { SectionIntroduction } from '@/components/ui/SectionIntroduction';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUser } from '@/contexts/ServicesContext';
 import { useSetMailEnabled } from '@/hooks/useNotificationSettings';
@@ -16,15 +17,17 @@ export function MailSection() {
     <>
       <SectionHeader title={t('account.fields.email')} />
       {email ? (
-        <CardList>
-          <SwitchRow
-            leading={<IconTile icon="mail" tone="listening" />}
-            title={t(`notifications.mail.${role}.title`)}
-            subtitle={email}
-            isOn={mutation.isPending ? mutation.variables : isMailEnabled}
-            onChange={setMailEnabled}
-          />
-        </CardList>
+        <>
+          <SectionIntroduction text={t('notifications.mail.sentTo', { email })} />
+          <CardList>
+            <SwitchRow
+              leading={<IconTile icon="mail" tone="listening" />}
+              title={t(`notifications.mail.${role}.title`)}
+              isOn={mutation.isPending ? mutation.variables : isMailEnabled}
+              onChange={setMailEnabled}
+            />
+          </CardList>
+        </>
       ) : (
         <Notice icon="mail" message={t('notifications.mail.noAddress')} />
       )}

@@ -1,6 +1,7 @@
 import type { Progress } from '@/api';
 import { BandHero } from '@/components/report/BandHero';
 import { useI18n } from '@/contexts/I18nContext';
+import { formatBand } from '@/domain/bands';
 import { joinCaption } from '@/domain/captions';
 
 interface ProgressHeroProps {
@@ -14,10 +15,13 @@ export function ProgressHero({ progress, overallBand }: ProgressHeroProps) {
   const caption = testDate
     ? joinCaption(t('common.testDate'), formatDate(testDate, 'long'))
     : t('report.progress.current');
-  const title =
-    bandSteps.length > 0
-      ? t('report.progress.stepsLeft', { count: bandSteps.length })
-      : t('report.progress.targetReached');
+  const [nextStep] = bandSteps;
+  const title = nextStep
+    ? t('report.progress.nextStep', {
+        skill: t(`common.skills.${nextStep.skill}`),
+        band: formatBand(nextStep.toBand),
+      })
+    : t('report.progress.targetReached');
 
   return (
     <BandHero caption={caption} title={title} overallBand={overallBand} targetBand={targetBand} />

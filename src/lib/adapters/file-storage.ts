@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
 import { File, Paths, UploadType } from 'expo-file-system';
 
 export interface TransferRequest {
@@ -63,7 +64,8 @@ export const expoFileStorage: FileStorage = {
     });
     if (status !== 200) return { status, body: new TextDecoder().decode(data) };
 
-    const temporaryFile = new File(Paths.cache, resolveFile(path).name);
+    // The name is unique because two downloads of one path can overlap.
+    const temporaryFile = new File(Paths.cache, randomUUID());
     temporaryFile.write(new Uint8Array(data));
     await moveFile(temporaryFile, path);
     return { status, body: '' };

@@ -7,7 +7,7 @@ from bandstep.extensions import db
 from bandstep.scoring.criteria import Skill
 from dev.e2e.scenarios.accounts import get_user
 from dev.factories.assessments import get_productive_attempt
-from dev.factories.attempts import complete_drill, rate_attempt
+from dev.factories.attempts import KEYED_DRILL_ID, complete_drill, rate_attempt
 from dev.factories.cycles import advance_to_cycle, backdate_practice
 
 _FIRST_ABILITIES = dict(zip(Skill, [4.5, 6.5, 5.0, 5.5], strict=True))
@@ -20,7 +20,7 @@ def create_second_cycle(user_id: str) -> dict[str, str]:
     student.test_date = get_current_time().date() + timedelta(days=65)
     assessment = advance_to_cycle(student, 2, abilities=[_FIRST_ABILITIES, _SECOND_ABILITIES])
     rate_attempt(get_productive_attempt(assessment, Skill.WRITING), [6.0, 6.0, 5.0, 6.0])
-    complete_drill(student, correct_count=5)
+    complete_drill(student, KEYED_DRILL_ID, correct_count=5)
     backdate_practice(student, 3)
     return {"assessmentId": str(assessment.id)}
 
