@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { setMaxListeners } from 'node:events';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -31,6 +32,9 @@ jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
 // Retries and countdowns run on a fake clock, which findBy and waitFor advance.
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 10_000 });
+
+// Every service listens to the session's AbortSignal, which exceeds Node's default limit of 10.
+setMaxListeners(50);
 
 beforeEach(async () => {
   onlineManager.setOnline(true);
