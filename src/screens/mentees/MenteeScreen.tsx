@@ -26,6 +26,7 @@ import { useReportHistory } from '@/hooks/useReports';
 import { useReviewQueue } from '@/hooks/useReviews';
 import { useMenteeTasks } from '@/hooks/useTasks';
 import { combineQueries } from '@/lib/combine-queries';
+import { getErrorCode } from '@/lib/request-error';
 import type { StackScreenProps } from '@/navigation/types';
 
 export function MenteeScreen({ route, navigation }: StackScreenProps<'Mentee'>) {
@@ -38,11 +39,15 @@ export function MenteeScreen({ route, navigation }: StackScreenProps<'Mentee'>) 
     tasks: useMenteeTasks(studentId),
   });
 
-  const header = query.data ? (
-    <MenteeHeader mentee={query.data.mentee} />
-  ) : (
-    <ScreenHeader title={t('mentees.detail.title')} />
-  );
+  const isFormerMentee = getErrorCode(query.error) === 'not_found';
+  const openProgress = () => navigation.navigate('Progress', { studentId });
+
+  const header =
+    query.data && !isFormerMentee ? (
+      <MenteeHeader mentee={query.data.mentee} />
+    ) : (
+      <ScreenHeader title={t('mentees.detail.title')} />
+    );
 
   return (
     <Screen header={header}>
@@ -54,7 +59,7 @@ export function MenteeScreen({ route, navigation }: StackScreenProps<'Mentee'>) 
                 <TargetBandCard
                   bands={mentee.bands}
                   targetBand={mentee.targetBand}
-                  onPress={() => navigation.navigate('Progress', { studentId })}
+                  onPress={openProgress}
                 />
               ) : (
                 <Notice message={t('mentees.detail.noBands')} />
@@ -68,10 +73,7 @@ export function MenteeScreen({ route, navigation }: StackScreenProps<'Mentee'>) 
                   <MenteeWeakPoints weakPoints={mentee.weakPoints} />
                   <SectionHeader
                     title={t('mentees.detail.reports')}
-                    action={{
-                      label: t('report.progress.title'),
-                      onPress: () => navigation.navigate('Progress', { studentId }),
-                    }}
+                    action={{ label: t('report.progress.title'), onPress: openProgress }}
                   />
                   <ExpandableCardList>
                     {reports.pages[0]?.items.map((report) => (
