@@ -5,15 +5,15 @@ whose session has ended, or whose user is disabled, receives nothing more.
 """
 
 from collections.abc import Collection
-from typing import Any
+from typing import Any, Protocol
 from uuid import UUID
 
 import flask_socketio
 from flask import session as socket_session
 from marshmallow import ValidationError
-from sqlalchemy import exc, select
+from sqlalchemy import bindparam, exc, select
 
-from bandstep.auth.errors import SessionExpiredError
+from bandstep.auth.errors import AccountDisabledError, SessionExpiredError
 from bandstep.auth.models import AuthSession
 from bandstep.auth.schemas import SocketHandshakeSchema
 from bandstep.auth.service import decode_session_id, get_active_session
@@ -22,7 +22,31 @@ from bandstep.database import run_after_commit
 from bandstep.errors import ApiError
 from bandstep.extensions import db, socketio
 from bandstep.realtime import emit_to_rooms
-from bandstep.schools.models import User
+from bandstep.schools.models import Role, User
+
+# Every chat event runs these statements, and building one takes longer than running it.
+_UNEXPIRED_SESSIONS = (
+    select(AuthSession.id).join(AuthSession.user).where(AuthSession.expires_at > bindparam("now"))
+)
+_SOCKET_USER_STATEMENT = _UNEXPIRED_SESSIONS.with_only_columns(
+    User.id, User.role, User.display_name, User.is_disabled
+).where(AuthSession.id == bindparam("session_id"))
+_RECIPIENT_SESSIONS_STATEMENT = _UNEXPIRED_SESSIONS.where(
+    AuthSession.user_id.in_(bindparam("user_ids")), ~User.is_disabled
+)
+
+
+class UserIdentity(Protocol):
+    """The attributes of a User that a socket event loads."""
+
+    @property
+    def id(self) -> UUID: ...
+
+    @property
+    def role(self) -> Role: ...
+
+    @property
+    def display_name(self) -> str: ...
 
 
 @socketio.on("connect")
@@ -38,22 +62,21 @@ def authenticate_socket(handshake: Any = None) -> None:
     flask_socketio.join_room(str(auth_session.id))
 
 
-def get_socket_user() -> User:
+def get_socket_user() -> UserIdentity:
     """Return the user of the socket whose event is being handled, checking the session again."""
-    return get_active_session(socket_session["auth_session_id"]).user
+    parameters = {"session_id": socket_session["auth_session_id"], "now": get_current_time()}
+    user = db.session.execute(_SOCKET_USER_STATEMENT, parameters).one_or_none()
+    if user is None:
+        raise SessionExpiredError
+    if user.is_disabled:
+        raise AccountDisabledError
+    return user
 
 
 def emit_to_users(user_ids: Collection[UUID], event_name: str, payload: dict[str, Any]) -> None:
     """Send an event to the open sockets of user_ids after the next commit."""
-    session_ids = db.session.scalars(
-        select(AuthSession.id)
-        .join(AuthSession.user)
-        .where(
-            AuthSession.user_id.in_(user_ids),
-            AuthSession.expires_at > get_current_time(),
-            ~User.is_disabled,
-        )
-    )
+    parameters = {"user_ids": list(user_ids), "now": get_current_time()}
+    session_ids = db.session.scalars(_RECIPIENT_SESSIONS_STATEMENT, parameters)
     rooms = [str(session_id) for session_id in session_ids]
     run_after_commit(lambda: emit_to_rooms(rooms, event_name, payload))
 

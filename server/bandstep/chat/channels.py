@@ -10,6 +10,7 @@ from sqlalchemy import Row, Select, and_, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
+from bandstep.auth.sockets import UserIdentity
 from bandstep.chat.events import emit_read_mark
 from bandstep.chat.membership import COLUMNS_BY_ROLE, get_membership, select_visible_channels
 from bandstep.chat.models import ChatChannel, ChatMessage
@@ -76,7 +77,7 @@ def summarize_channels(user: User) -> list[ChannelSummary]:
     ]
 
 
-def advance_read_mark(user: User, channel_id: UUID, up_to: int) -> None:
+def advance_read_mark(user: UserIdentity, channel_id: UUID, up_to: int) -> None:
     """Move user's read mark forward to up_to, or to the last message if up_to is beyond it."""
     membership = get_membership(user, channel_id)
     read_mark = COLUMNS_BY_ROLE[user.role].read_up_to

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute
 
+from bandstep.auth.sockets import UserIdentity
 from bandstep.chat.models import ChatChannel
 from bandstep.errors import ConflictError, NotFoundError
 from bandstep.extensions import db
@@ -50,7 +51,7 @@ class Membership:
             raise ConflictError("channel_read_only", message)
 
 
-def get_membership(user: User, channel_id: UUID, lock_channel: bool = False) -> Membership:
+def get_membership(user: UserIdentity, channel_id: UUID, lock_channel: bool = False) -> Membership:
     """Return user's membership, or raise NotFoundError. A lock lasts until the transaction ends."""
     row = db.session.execute(
         _select_membership(user.role, lock_channel), {"user_id": user.id, "channel_id": channel_id}

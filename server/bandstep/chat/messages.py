@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 
 from bandstep.assessments.models import Assessment
+from bandstep.auth.sockets import UserIdentity
 from bandstep.chat.events import emit_new_message
 from bandstep.chat.membership import Membership, get_membership
 from bandstep.chat.models import ChatMessage
@@ -45,7 +46,7 @@ class MessageSubmission:
     assessment_id: UUID | None = None
 
 
-def save_message(sender: User, submission: MessageSubmission) -> ChatMessage:
+def save_message(sender: UserIdentity, submission: MessageSubmission) -> ChatMessage:
     """Append a message and emit it. A repeated client_id returns the first message instead."""
     # The lock serialises a channel's sends, so sequences have no gap and duplicates cannot race.
     membership = get_membership(sender, submission.channel_id, lock_channel=True)
