@@ -58,7 +58,9 @@ export function FailedMessageActions({ row: { clientId, errorCode } }: { row: Th
           label={t('common.delete')}
           onPress={() => chat.removeMessage(clientId)}
         />
-        <TextButton label={t('common.retry')} onPress={() => chat.retryMessage(clientId)} />
+        {errorCode !== 'channel_read_only' && (
+          <TextButton label={t('common.retry')} onPress={() => chat.retryMessage(clientId)} />
+        )}
       </View>
     </View>
   );
