@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { execSync } from 'node:child_process';
+import { join } from 'node:path';
 
 import {
   API_PORT,
@@ -11,6 +12,8 @@ import {
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const EXPORT_DIRECTORY = `dist/${API_PORT}`;
+// The server sends a recording to the AI only if it has speech. This is flite's slt voice.
+const MICROPHONE_INPUT_PATH = join(__dirname, 'e2e/support/microphone-speech.wav');
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
@@ -41,6 +44,7 @@ export default defineConfig({
       args: [
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
+        `--use-file-for-fake-audio-capture=${MICROPHONE_INPUT_PATH}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ],
     },

@@ -27,17 +27,24 @@ function buildFeedbackKey(attemptId: string) {
   return ['feedbackDetail', attemptId];
 }
 
+async function fetchFeedbackDetail(
+  attemptId: string,
+  signal: AbortSignal,
+): Promise<FeedbackDetail> {
+  const request = { path: { attempt_id: attemptId }, signal };
+  // In this order, the attempt has its rating whenever the stage ends the polling.
+  const { data: feedback } = await getAttemptFeedback(request);
+  const { data: attempt } = await getAttempt(request);
+  if (attempt.rating === null || feedback.stage === 'complete') return { attempt, feedback };
+  // The rating may have been saved between the two requests.
+  return { attempt, feedback: (await getAttemptFeedback(request)).data };
+}
+
 /** Returns an attempt with its feedback. They are one query, so that they change together. */
 export function useFeedback(attemptId: string) {
   return useQuery({
     queryKey: buildFeedbackKey(attemptId),
-    queryFn: async ({ signal }): Promise<FeedbackDetail> => {
-      const request = { path: { attempt_id: attemptId }, signal };
-      // In this order, the attempt has its rating whenever the stage ends the polling.
-      const { data: feedback } = await getAttemptFeedback(request);
-      const { data: attempt } = await getAttempt(request);
-      return { attempt, feedback };
-    },
+    queryFn: ({ signal }) => fetchFeedbackDetail(attemptId, signal),
     refetchInterval: ({ state }) => state.data && POLL_INTERVALS_MS[state.data.feedback.stage],
   });
 }

@@ -5,7 +5,7 @@ import type { ReviewContent, ReviewDetail } from '@/api';
 import { useUserServices } from '@/contexts/ServicesContext';
 import { buildInitialContent } from '@/domain/review-content';
 
-export type DraftStatus = 'savedOnPhone' | 'savedOnServer' | 'failed';
+export type DraftStatus = 'suggestedByAi' | 'savedOnPhone' | 'savedOnServer' | 'failed';
 
 /** Holds the review being written. Until the first edit it follows detail, which may be refetched. */
 export function useReviewDraft(detail: ReviewDetail) {
@@ -29,7 +29,8 @@ export function useReviewDraft(detail: ReviewDetail) {
 
   function getStatus(): DraftStatus | null {
     if (isUnsent) return hasWriteFailed ? 'failed' : 'savedOnPhone';
-    return detail.draft ? 'savedOnServer' : null;
+    if (detail.draft) return 'savedOnServer';
+    return detail.feedback.aiRating && !detail.review ? 'suggestedByAi' : null;
   }
 
   return { content, updateContent, status: getStatus() };

@@ -55,8 +55,8 @@ export class ConsentService {
       changedAt: new Date().toISOString(),
     };
     const write = this.saveConsent(withdrawal, { isSent: false });
-    this.withdrawalLoop.requestRun();
-    await write;
+    // A failed request is not the caller's error: the loop retries it.
+    await Promise.all([write, Promise.allSettled([this.withdrawalLoop.runNow()])]);
   }
 
   /** Resolves when the server has every withdrawal. Await it before sending an attempt. */

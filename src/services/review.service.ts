@@ -91,15 +91,15 @@ export class ReviewService {
   private async markUploaded(attemptId: string, content: ReviewContent): Promise<void> {
     const { queryClient } = this.scope;
     const filter = { queryKey: getReviewQueryKey({ path: { attempt_id: attemptId } }) };
-    // A fetch that began before the upload returns the previous draft, so it must finish first.
-    await queryClient.refetchQueries(
-      { ...filter, fetchStatus: 'fetching' },
-      { cancelRefetch: false },
-    );
+    // A fetch that began before the upload would return the previous draft, so it is restarted.
+    const wasFetching = queryClient.isFetching(filter) > 0;
+    await queryClient.cancelQueries(filter);
     queryClient.setQueriesData<ReviewDetail>(
       filter,
       (detail) => detail && { ...detail, draft: content },
     );
+    if (wasFetching) void queryClient.refetchQueries(filter);
+
     if (this.store.getState().unsentDrafts[attemptId] === content) {
       await this.deleteUnsentDraft(attemptId);
     }

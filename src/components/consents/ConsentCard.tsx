@@ -31,7 +31,9 @@ export function ConsentCard({ consent, isWithdrawalUnsent }: ConsentCardProps) {
       <AppText variant="caption" color="muted">
         {t(`consents.kinds.${consent.kind}.description`)}
       </AppText>
-      {isWithdrawalUnsent && <Notice icon="time" message={t('consents.unsentWithdrawal')} />}
+      {isWithdrawalUnsent && !update.isPending && (
+        <Notice icon="time" message={t('consents.unsentWithdrawal')} />
+      )}
       <ErrorNotice error={update.error} />
     </Card>
   );

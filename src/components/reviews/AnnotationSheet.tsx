@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
 import type { Annotation } from '@/api';
-import { Button, Chip, Notice, Sheet, TextField } from '@/components/ui';
+import { Button, Notice, Sheet, TextField } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { hasTextRange } from '@/domain/annotations';
-import { CRITERIA, listSkillCriteria } from '@/domain/criteria';
 import { formatDuration } from '@/domain/duration';
 import { isAnnotationBlank, REVIEW_LIMITS } from '@/domain/review-content';
 import type { AnnotationEditor } from '@/hooks/useAnnotationEditor';
 
+import { CriterionPicker } from './CriterionPicker';
 import { RangeEditor } from './RangeEditor';
 
 interface AnnotationSheetProps {
@@ -41,6 +41,7 @@ export function AnnotationSheet(props: AnnotationSheetProps) {
   );
 }
 
+/** The text fields come before the criteria, so that they stay above the keyboard. */
 function AnnotationForm({
   editor,
   essayText,
@@ -57,20 +58,6 @@ function AnnotationForm({
       {essayText !== undefined && hasTextRange(annotation) && (
         <RangeEditor text={essayText} range={annotation} onChange={applyChanges} />
       )}
-      <View
-        role="radiogroup"
-        aria-label={t('reviews.annotation.criterion')}
-        style={tw`flex-row flex-wrap gap-1.5`}
-      >
-        {listSkillCriteria(CRITERIA[annotation.criterion].skill).map((criterion) => (
-          <Chip
-            key={criterion}
-            label={CRITERIA[criterion].name}
-            isSelected={criterion === annotation.criterion}
-            onPress={() => applyChanges({ criterion })}
-          />
-        ))}
-      </View>
       <TextField
         multiline
         label={t('reviews.annotation.comment')}
@@ -85,6 +72,10 @@ function AnnotationForm({
         maxLength={REVIEW_LIMITS.annotationLength}
         value={annotation.suggestion ?? ''}
         onChangeText={(suggestion) => applyChanges({ suggestion: suggestion || null })}
+      />
+      <CriterionPicker
+        criterion={annotation.criterion}
+        onChange={(criterion) => applyChanges({ criterion })}
       />
       <View style={tw`flex-row gap-3`}>
         {!isBlank && (

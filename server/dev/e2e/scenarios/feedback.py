@@ -9,12 +9,20 @@ from bandstep.extensions import db
 from dev.e2e.scenarios.accounts import describe_account, get_user
 from dev.e2e.wsgi import ai_client
 from dev.factories import consents, feedback, reviews
+from dev.factories.attempts import submit_essay
 from dev.factories.schools import create_mentor, create_school, create_student
 
 
 def grant_consent(user_id: str, kind: str | None = None) -> None:
     """Grant the consent called kind, or both."""
     consents.grant_consent(get_user(user_id), [ConsentKind(kind)] if kind else ConsentKind)
+
+
+def submit_consented_essay(user_id: str) -> None:
+    """Submit an essay for the worker to analyse and rate."""
+    student = get_user(user_id)
+    consents.grant_consent(student)
+    submit_essay(student, has_ai_consent=True)
 
 
 def list_essay_calls(text: str) -> list[dict[str, Any]]:
