@@ -15,6 +15,7 @@ from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 from werkzeug.routing import BaseConverter
 
 from bandstep.errors import ApiError, convert_http_exception
+from bandstep.json_body import ArgumentsParser, read_json_body
 from bandstep.schemas import ApiErrorSchema, ApiSchema, EnumField, convert_to_camel_case
 
 
@@ -23,6 +24,8 @@ class ApiBlueprint(Blueprint):
 
     socket_schemas are the feature's Socket.IO payloads, which openapi.json also lists.
     """
+
+    ARGUMENTS_PARSER = ArgumentsParser()
 
     def __init__(
         self, name: str, import_name: str, socket_schemas: tuple[type[ApiSchema], ...] = ()
@@ -91,6 +94,7 @@ def init_api(app: Flask, blueprints: list[ApiBlueprint]) -> None:
         api.register_blueprint(blueprint)
         for schema in blueprint.socket_schemas:
             api.ma_plugin.converter.resolve_nested_schema(schema)
+    app.before_request(read_json_body)
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(RequestEntityTooLarge, _handle_oversized_body)
     app.register_error_handler(exc.OperationalError, _handle_database_outage)

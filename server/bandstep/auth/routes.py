@@ -21,9 +21,11 @@ blueprint = ApiBlueprint("auth", __name__, socket_schemas=(SocketHandshakeSchema
 
 def _read_account() -> tuple[str, str]:
     """Return the school code and username of a sign-in request that is not validated yet."""
-    body = request.get_json(silent=True)
-    credentials = body if isinstance(body, dict) else {}
-    return str(credentials.get("schoolCode")), str(credentials.get("username"))
+    match request.get_json(silent=True):
+        case {"schoolCode": str(school_code), "username": str(username)}:
+            return school_code, username
+        case _:
+            return "", ""
 
 
 @blueprint.post("/auth/login")

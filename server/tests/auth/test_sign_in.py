@@ -73,6 +73,17 @@ def test_ten_failures_throttle_the_account(anonymous_client, student):
     assert sign_in(anonymous_client, student, username="LINH.TRAN ").json["code"] == "rate_limited"
 
 
+def test_oversized_request_does_not_lift_the_throttle(anonymous_client, student):
+    fail_sign_in(anonymous_client, student, count=10)
+
+    statuses = [
+        sign_in(anonymous_client, student, password=password).status_code
+        for password in ["x" * 256 * 1024, "wrong"] * 2
+    ]
+
+    assert statuses == [413, 429, 413, 429]
+
+
 def test_throttled_account_does_not_block_a_classmate(anonymous_client, school, student):
     fail_sign_in(anonymous_client, student, count=11)
 
