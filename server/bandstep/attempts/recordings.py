@@ -14,6 +14,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bandstep.attempts.audio_probe import AudioProbe, probe_audio
 from bandstep.attempts.models import Recording
+from bandstep.attempts.unattached_recordings import delete_excess_recordings
 from bandstep.errors import ApiError, InvalidFieldError, NotFoundError
 from bandstep.extensions import db
 from bandstep.schools.access import build_visible_student_filter
@@ -49,6 +50,7 @@ def store_recording(student: User, recording_id: UUID, stream: IO[bytes]) -> Rec
     if recording is None:
         return get_visible_recording(student, recording_id)
     get_hub().threadpool.apply(_write_durably, (stream, recording.path))
+    delete_excess_recordings(student)
     return recording
 
 
