@@ -6,7 +6,7 @@ from io import BytesIO
 from typing import Any
 
 from flask import Response, send_file
-from gevent import get_hub
+from gevent import get_hub, idle
 from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Font
@@ -22,8 +22,7 @@ def send_workbook(
     filename: str, width_by_header: Mapping[str, int], rows: Iterable[Sequence[CellValue]]
 ) -> Response:
     """Return a download with one sheet. Its first column, for usernames, keeps leading zeros."""
-    # On the event loop, a large sheet would delay every socket.
-    file = get_hub().threadpool.apply(_write_workbook, (width_by_header, rows))
+    file = _write_workbook(width_by_header, rows)
     return send_file(file, _MEDIA_TYPE, as_attachment=True, download_name=filename)
 
 
@@ -39,8 +38,10 @@ def _write_workbook(
     sheet.append([_build_header_cell(sheet, header) for header in width_by_header])
     for row in rows:
         sheet.append([_build_cell(sheet, value) for value in row])
+        # Let sockets run between rows. A thread would hold the GIL and delay them longer.
+        idle()
     file = BytesIO()
-    workbook.save(file)
+    get_hub().threadpool.apply(workbook.save, (file,))
     file.seek(0)
     return file
 

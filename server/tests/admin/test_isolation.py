@@ -5,7 +5,6 @@ from itertools import combinations
 from zipfile import ZipFile, is_zipfile
 
 import pytest
-from sqlalchemy import select
 
 from bandstep.admin.courses.service import add_lesson
 from bandstep.content.format.lessons import LessonBlock, LessonBlockKind
@@ -16,6 +15,7 @@ from bandstep.extensions import db
 from dev.factories.administrators import create_administrator
 from dev.factories.rosters import import_roster, preview_roster
 from dev.factories.schools import create_class, create_mentor, create_school, create_student
+from tests.admin.database_dump import dump_rows
 
 STARTER_COURSE_ID = derive_starter_id("academic-writing")
 
@@ -144,8 +144,7 @@ def build_path(rule, ids):
 
 def dump_related_rows(ids):
     """Return every row of the database that refers to one of ids."""
-    tables = [table for table in db.metadata.sorted_tables if table.foreign_keys]
-    rows = (repr(tuple(row)) for table in tables for row in db.session.execute(select(table)))
+    rows = dump_rows()
     return sorted(row for row in rows if any(str(record_id) in row for record_id in ids.values()))
 
 

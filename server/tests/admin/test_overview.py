@@ -10,7 +10,7 @@ from bandstep.extensions import db
 from dev.factories.assessments import answer_assessment
 from dev.factories.attempts import submit_essay
 from dev.factories.cycles import advance_to_cycle
-from dev.factories.schools import create_class, create_student
+from dev.factories.schools import create_class, create_school, create_student
 
 
 def create_measured_student(school, display_name, overall_bands):
@@ -60,6 +60,15 @@ def test_disabled_student_is_not_counted(school):
     overview = load_overview(school.id)
 
     assert (overview.student_count, overview.unpaired_count, overview.review_count) == (0, 0, 0)
+
+
+def test_another_schools_student_is_not_counted(school):
+    advance_to_cycle(create_student(create_school()))
+
+    overview = load_overview(school.id)
+
+    assert (overview.student_count, overview.review_count, overview.mean_band) == (0, 0, None)
+    assert list_occupied_stages(school) == []
 
 
 def test_waiting_reviews_include_students_with_no_mentor(console, school, student):

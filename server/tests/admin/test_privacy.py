@@ -2,8 +2,6 @@ import json
 from io import BytesIO
 from zipfile import ZipFile
 
-from sqlalchemy import select
-
 from bandstep.admin.privacy.tables import CONDITION_BY_MODEL
 from bandstep.extensions import db
 from dev.factories.answers import SAMPLE_RECORDING_PATH
@@ -15,6 +13,7 @@ from dev.factories.courses import assign_task, complete_lesson
 from dev.factories.rosters import preview_roster
 from dev.factories.schools import create_class, create_student
 from tests.admin.browser import read_text
+from tests.admin.database_dump import dump_rows
 
 
 def create_history(student):
@@ -94,8 +93,7 @@ def test_erasure_leaves_no_trace_in_the_database(console, administrator, school,
 
     erase_student(console, student)
 
-    tables = [table for table in db.metadata.sorted_tables if table.foreign_keys]
-    dump = repr([tuple(row) for table in tables for row in db.session.execute(select(table))])
+    dump = "".join(dump_rows())
     assert [trace for trace in traces if trace in dump] == []
 
 

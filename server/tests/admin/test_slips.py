@@ -10,6 +10,7 @@ from bandstep.admin.jobs import delete_expired_records
 from bandstep.extensions import db
 from dev.factories.schools import PASSWORD, create_class, create_student
 from tests.admin.browser import read_text, sign_in_to_app
+from tests.admin.database_dump import dump_rows
 
 
 @pytest.fixture
@@ -46,8 +47,7 @@ def test_slips_open_only_once(console, reset_password):
 
 def test_waiting_password_is_not_stored_in_plain_text(console, reset_password):
     batch_page = reset_password()
-    tables = [table for table in db.metadata.sorted_tables if table.foreign_keys]
-    dump = repr([tuple(row) for table in tables for row in db.session.execute(select(table))])
+    dump = "".join(dump_rows())
 
     assert console.open_slips(batch_page)["linh.tran"] not in dump
 

@@ -1,5 +1,6 @@
 """Filters accounts for the console's tables, and reads which of their rows are selected."""
 
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from sqlalchemy.orm import aliased
 
 from bandstep.admin.guard import get_school_id
+from bandstep.admin.paging import TablePage, fetch_table_page
 from bandstep.admin.text import normalize_line
 from bandstep.extensions import db
 from bandstep.schools.identifiers import normalize_search_text, normalize_username
@@ -43,12 +45,21 @@ def select_accounts(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]
     return _ACCOUNT_STATEMENT.where(*conditions)
 
 
+def fetch_account_page(*conditions: ColumnElement[bool]) -> TablePage:
+    """Return a page of the accounts that match the request's filter and conditions."""
+    # Paging by id first stops PostgreSQL from running the subqueries of every skipped row.
+    id_statement = select_accounts(_read_account_filter(), *conditions).with_only_columns(User.id)
+    page = fetch_table_page(id_statement)
+    rows = db.session.execute(select_accounts(User.id.in_([row.id for row in page.items])))
+    return replace(page, items=rows.all())
+
+
 def build_member_filter(class_id: UUID) -> ColumnElement[bool]:
     """Return a condition on User: the members of a class."""
     return User.id.in_(select(ClassMembership.user_id).filter_by(class_id=class_id))
 
 
-def read_account_filter() -> ColumnElement[bool]:
+def _read_account_filter() -> ColumnElement[bool]:
     """Return a condition on User: the school's accounts that match the request's query string."""
     arguments = request.args
     words = normalize_line(arguments.get("q")).split()[:_MAX_SEARCH_WORD_COUNT]
@@ -71,7 +82,7 @@ def read_selected_ids(*conditions: ColumnElement[bool]) -> list[UUID]:
 
     The "all pages" box selects every match. An empty selection flashes an error.
     """
-    statement = select(User.id).where(read_account_filter(), *conditions)
+    statement = select(User.id).where(_read_account_filter(), *conditions)
     if "all_pages" not in request.form:
         statement = statement.where(User.id.in_(request.form.getlist("user_id", type=UUID)))
     user_ids = list(db.session.scalars(statement))

@@ -5,13 +5,12 @@ from flask.typing import ResponseReturnValue
 
 from bandstep.admin.accounts import service
 from bandstep.admin.accounts.forms import AccountForm, NewAccountForm
-from bandstep.admin.accounts.search import read_account_filter, read_selected_ids, select_accounts
+from bandstep.admin.accounts.search import fetch_account_page, read_selected_ids
 from bandstep.admin.batches.resets import start_password_reset
 from bandstep.admin.batches.views import commit_batch
 from bandstep.admin.classes.service import insert_memberships, list_class_choices, list_user_classes
 from bandstep.admin.forms import render_form
 from bandstep.admin.guard import get_administrator, get_school_id
-from bandstep.admin.paging import fetch_table_page
 from bandstep.admin.pairings.service import list_mentee_ids
 from bandstep.admin.records import get_school_record
 from bandstep.admin.templating import build_query_string
@@ -26,7 +25,7 @@ blueprint = Blueprint("accounts", __name__, url_prefix="/accounts")
 def list_accounts() -> str:
     return render_template(
         "admin/accounts/list.html",
-        page=fetch_table_page(select_accounts(read_account_filter())),
+        page=fetch_account_page(),
         class_choices=list_class_choices(get_school_id()),
     )
 

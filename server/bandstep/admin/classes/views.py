@@ -5,9 +5,8 @@ from flask.typing import ResponseReturnValue
 
 from bandstep.admin.accounts.search import (
     build_member_filter,
-    read_account_filter,
+    fetch_account_page,
     read_selected_ids,
-    select_accounts,
 )
 from bandstep.admin.batches.resets import start_password_reset
 from bandstep.admin.batches.views import commit_batch
@@ -46,11 +45,10 @@ def create_class() -> ResponseReturnValue:
 @blueprint.get("/<uuid:class_id>")
 def show_class(class_id: UUID) -> str:
     school_class = _get_class(class_id)
-    members = select_accounts(read_account_filter(), build_member_filter(class_id))
     return render_template(
         "admin/classes/detail.html",
         school_class=school_class,
-        page=fetch_table_page(members),
+        page=fetch_account_page(build_member_filter(class_id)),
         student_count=len(service.list_active_student_ids(school_class)),
         courses=list_class_courses(school_class),
     )
@@ -83,7 +81,7 @@ def list_candidates(class_id: UUID) -> str:
     return render_template(
         "admin/classes/candidates.html",
         school_class=school_class,
-        page=fetch_table_page(select_accounts(read_account_filter(), is_candidate)),
+        page=fetch_account_page(is_candidate),
         class_choices=service.list_class_choices(school_class.school_id),
     )
 

@@ -1,7 +1,7 @@
 """The progress workbook: one row per enabled student."""
 
 from bandstep.admin.accounts.search import select_accounts
-from bandstep.admin.overview.progress import build_progress_subquery
+from bandstep.admin.overview.progress import PROGRESS
 from bandstep.admin.workbooks import CellValue
 from bandstep.extensions import db
 from bandstep.reviews.queue import count_waiting_attempts
@@ -27,9 +27,8 @@ WIDTH_BY_HEADER = {
 def list_progress_rows(school: School) -> list[list[CellValue]]:
     """Return the cells under WIDTH_BY_HEADER, ordered by name."""
     is_in_school = User.school_id == school.id
-    progress = build_progress_subquery(is_in_school)
     review_counts = count_waiting_attempts(is_in_school)
-    statement = select_accounts().join(progress, progress.c.student_id == User.id)
+    statement = select_accounts(is_in_school).join(PROGRESS, PROGRESS.c.student_id == User.id)
     return [
         [
             row.username,
@@ -46,5 +45,5 @@ def list_progress_rows(school: School) -> list[list[CellValue]]:
             row.last_activity_at and row.last_activity_at.astimezone(school.zone_info).date(),
             review_counts[row.id],
         ]
-        for row in db.session.execute(statement.add_columns(User.test_date, progress))
+        for row in db.session.execute(statement.add_columns(User.test_date, PROGRESS))
     ]

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, Subquery, and_, case, select
+from sqlalchemy import ColumnElement, Subquery, and_, bindparam, case, select
 
 from bandstep.assessments.models import DIAGNOSTIC_NUMBER, Assessment
 from bandstep.clock import get_current_time
@@ -22,9 +22,8 @@ class Stage(StrEnum):
     REMEASURING = "Remeasuring"
 
 
-def build_progress_subquery(student_filter: ColumnElement[bool]) -> Subquery:
-    """band_change is the latest overall band minus the diagnostic's, or NULL until a remeasure."""
-    standings = STANDING_STATEMENT.where(student_filter, ~User.is_disabled).subquery()
+def _build_progress_subquery() -> Subquery:
+    standings = STANDING_STATEMENT.add_columns(User.school_id).where(~User.is_disabled).subquery()
     has_remeasured = standings.c.cycle_number > DIAGNOSTIC_NUMBER
     band_change = case((has_remeasured, standings.c.overall_band - Assessment.overall_band))
     is_diagnostic = and_(
@@ -32,6 +31,7 @@ def build_progress_subquery(student_filter: ColumnElement[bool]) -> Subquery:
     )
     return (
         select(
+            standings.c.school_id,
             standings.c.student_id,
             standings.c.cycle_number,
             standings.c.overall_band,
@@ -47,7 +47,7 @@ def build_progress_subquery(student_filter: ColumnElement[bool]) -> Subquery:
 
 def _build_stage_column(standings: Subquery) -> ColumnElement[str]:
     """derive_cycle_stage in SQL, so that PostgreSQL can count a whole school."""
-    now = get_current_time()
+    now = bindparam("now", callable_=get_current_time, type_=Assessment.submitted_at.type)
     started_at = standings.c.practice_started_at
     return case(
         (started_at.is_(None), Stage.DIAGNOSTIC.value),
@@ -56,3 +56,7 @@ def _build_stage_column(standings: Subquery) -> ColumnElement[str]:
         (started_at <= now - timedelta(days=REMEASURE_OPENING_DAY), Stage.REMEASURE_OPEN.value),
         else_=Stage.PRACTISING.value,
     )
+
+
+# band_change is the latest overall band minus the diagnostic's, or NULL until a remeasure.
+PROGRESS = _build_progress_subquery()

@@ -8,7 +8,7 @@ from sqlalchemy import exists, func, select
 from bandstep.admin.accounts.search import IS_ACTIVE_MENTOR, IS_ACTIVE_STUDENT
 from bandstep.admin.batches.service import has_waiting_slips
 from bandstep.admin.classes.service import select_class_names
-from bandstep.admin.overview.progress import Stage, build_progress_subquery
+from bandstep.admin.overview.progress import PROGRESS, Stage
 from bandstep.admin.paging import TablePage, fetch_table_page
 from bandstep.courses.models import ClassCourse
 from bandstep.extensions import db
@@ -42,10 +42,11 @@ class ClassProgress:
 
 def load_overview(school_id: UUID) -> SchoolOverview:
     """Return the figures of the whole school."""
-    progress = build_progress_subquery(User.school_id == school_id)
-    stage_counts = [func.count().filter(progress.c.stage == stage.value) for stage in Stage]
+    stage_counts = [func.count().filter(PROGRESS.c.stage == stage.value) for stage in Stage]
     mean_band, mean_change, *counts = db.session.execute(
-        select(func.avg(progress.c.overall_band), func.avg(progress.c.band_change), *stage_counts)
+        select(
+            func.avg(PROGRESS.c.overall_band), func.avg(PROGRESS.c.band_change), *stage_counts
+        ).where(PROGRESS.c.school_id == school_id)
     ).one()
     return SchoolOverview(
         *_count_accounts(school_id),
@@ -62,16 +63,15 @@ def fetch_class_progress_page(school_id: UUID) -> TablePage:
     """Return one page of ClassProgress. Only the students of that page's classes are read."""
     page = fetch_table_page(select_class_names(school_id))
     is_on_page = ClassMembership.class_id.in_([row.id for row in page.items])
-    progress = build_progress_subquery(User.school_id == school_id)
     rows = db.session.execute(
         select(
             ClassMembership.class_id,
             func.count(),
-            func.count(progress.c.band_change),
-            func.avg(progress.c.overall_band),
-            func.avg(progress.c.band_change),
+            func.count(PROGRESS.c.band_change),
+            func.avg(PROGRESS.c.overall_band),
+            func.avg(PROGRESS.c.band_change),
         )
-        .join(progress, progress.c.student_id == ClassMembership.user_id)
+        .join(PROGRESS, PROGRESS.c.student_id == ClassMembership.user_id)
         .where(is_on_page)
         .group_by(ClassMembership.class_id)
     )

@@ -5,9 +5,8 @@ from flask.typing import ResponseReturnValue
 
 from bandstep.admin.accounts.search import (
     IS_ACTIVE_STUDENT,
-    read_account_filter,
+    fetch_account_page,
     read_selected_ids,
-    select_accounts,
 )
 from bandstep.admin.classes.service import list_class_choices
 from bandstep.admin.guard import get_administrator, get_school_id
@@ -25,7 +24,7 @@ blueprint = Blueprint("pairings", __name__, url_prefix="/pairings")
 def list_pairings() -> str:
     return render_template(
         "admin/pairings/students.html",
-        page=fetch_table_page(select_accounts(read_account_filter(), IS_ACTIVE_STUDENT)),
+        page=fetch_account_page(IS_ACTIVE_STUDENT),
         class_choices=list_class_choices(get_school_id()),
         mentor_choices=service.list_mentor_choices(get_school_id()),
     )

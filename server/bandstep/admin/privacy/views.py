@@ -3,10 +3,9 @@ from uuid import UUID
 from flask import Blueprint, flash, redirect, render_template, send_file, url_for
 from flask.typing import ResponseReturnValue
 
-from bandstep.admin.accounts.search import read_account_filter, select_accounts
+from bandstep.admin.accounts.search import fetch_account_page
 from bandstep.admin.forms import render_form
 from bandstep.admin.guard import get_administrator, get_school_id
-from bandstep.admin.paging import fetch_table_page
 from bandstep.admin.privacy import service
 from bandstep.admin.privacy.forms import ErasureForm
 from bandstep.admin.records import get_school_record
@@ -19,7 +18,7 @@ blueprint = Blueprint("privacy", __name__, url_prefix="/privacy")
 
 @blueprint.get("")
 def list_students() -> str:
-    page = fetch_table_page(select_accounts(read_account_filter(), User.role == Role.STUDENT))
+    page = fetch_account_page(User.role == Role.STUDENT)
     return render_template("admin/privacy/list.html", page=page)
 
 

@@ -117,13 +117,14 @@ class _Planner:
             self.class_name_by_key.setdefault(name.casefold(), name) for name in account.class_names
         }
         role = account.role or state.role
+        target_band = account.target_band if role is Role.STUDENT else None
         self.states[account.username] = replace(
             state,
             display_name=account.display_name or state.display_name,
             role=role,
             class_names=state.class_names | class_names,
             mentor_username=state.mentor_username if role is Role.STUDENT else None,
-            target_band=account.target_band or state.target_band,
+            target_band=target_band or state.target_band,
             test_date=account.test_date or state.test_date,
             email=account.email or state.email,
         )

@@ -6,6 +6,7 @@ from typing import Any
 from bandstep.admin.roster.columns import Column
 from bandstep.admin.roster.planning import AccountState, PlannedAccount, RosterPlan
 from bandstep.admin.text import format_date
+from bandstep.schools.models import Role
 
 SECTIONS = ("problems", "new", "changed", "unchanged")
 
@@ -49,7 +50,7 @@ def _format_state(state: AccountState) -> dict[str, str]:
         Column.ROLE: state.role.title(),
         Column.CLASS: ", ".join(sorted(state.class_names)),
         Column.MENTOR: state.mentor_username or "",
-        Column.TARGET_BAND: str(state.target_band),
+        Column.TARGET_BAND: str(state.target_band) if state.role is Role.STUDENT else "",
         Column.TEST_DATE: format_date(state.test_date) if state.test_date else "",
         Column.EMAIL: state.email or "",
     }
