@@ -7,15 +7,22 @@ from bandstep.config import ConfigurationError
 from bandstep.database import check_database_connection
 
 
-def create_database(url: URL) -> None:
-    """Create the database that url names, unless it exists."""
+def has_database(url: URL) -> bool:
+    """Return whether the database that url names exists."""
     with _connect_to_server(url) as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if connection.scalar(query, {"name": url.database}):
-            return
+        return bool(connection.scalar(query, {"name": url.database}))
+
+
+def create_database(url: URL, template_name: str = "template0") -> None:
+    """Create the database that url names as a copy of template_name, unless it exists."""
+    if has_database(url):
+        return
+    with _connect_to_server(url) as connection:
         name = _quote_database_name(connection, url)
+        template = _quote_database_name(connection, url.set(database=template_name))
         try:
-            connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
+            connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE {template}"))
         except ProgrammingError as error:
             raise ConfigurationError(
                 f"The role in DATABASE_URL cannot create the database {name}. "
