@@ -1,11 +1,12 @@
-"""Column types, transaction hooks and the start-up connection check."""
+"""Column types, transaction and error hooks, and the start-up connection check."""
 
 from collections.abc import Callable
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, ForeignKey, NullPool, create_engine, event
+from sqlalchemy import URL, Engine, ForeignKey, NullPool, create_engine, event
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session, SessionTransaction, mapped_column
 
@@ -38,6 +39,14 @@ def _run_callbacks(session: Session) -> None:
 def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
         session.info.pop(_CALLBACKS_KEY, None)
+
+
+@event.listens_for(Engine, "handle_error")
+def _remove_error_detail(context: ExceptionContext) -> None:
+    """Keep only an error's first line, because errors are logged and DETAIL can quote a row."""
+    for error in (context.original_exception, context.sqlalchemy_exception):
+        if error and error.args:
+            error.args = (str(error.args[0]).partition("\n")[0], *error.args[1:])
 
 
 def check_database_connection(url: URL) -> None:
