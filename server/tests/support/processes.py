@@ -14,15 +14,16 @@ from dev.environment import SERVER_DIRECTORY, build_isolated_environment
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 POLL_INTERVAL_SECONDS = 0.05
+CELERY_COMMAND = (sys.executable, "-m", "celery", "--quiet", "--app", "wsgi:celery_app")
 
 
-def wait_until(condition, timeout_seconds=90):
+def wait_until(condition, timeout_seconds=90, interval_seconds=POLL_INTERVAL_SECONDS):
     """Poll condition and return its first truthy result, or raise TimeoutError."""
     deadline = time.monotonic() + timeout_seconds
     while not (result := condition()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"The condition was still false after {timeout_seconds} seconds.")
-        time.sleep(POLL_INTERVAL_SECONDS)
+        time.sleep(interval_seconds)
     return result
 
 
@@ -45,9 +46,10 @@ def build_server_environment(redis_url, **variables):
 class ManagedProcess:
     """A process group that runs inside a `with` block. It can be killed and started again."""
 
-    def __init__(self, command, environ=None, port=None):
+    def __init__(self, command, environ=None, port=None, **popen_options):
         self.port = port
         self._command = command
+        self._popen_options = {"cwd": SERVER_DIRECTORY} | popen_options
         self._environ = _read_inherited_variables() | (environ or {})
         self._process = None
 
@@ -65,7 +67,7 @@ class ManagedProcess:
     def start(self):
         """Start the process and, if it has a port, wait until it listens."""
         self._process = subprocess.Popen(
-            self._command, cwd=SERVER_DIRECTORY, env=self._environ, start_new_session=True
+            self._command, env=self._environ, start_new_session=True, **self._popen_options
         )
         if self.port:
             wait_until(lambda: self._process.poll() is not None or is_port_open(self.port))
@@ -93,19 +95,28 @@ class RedisProcess(ManagedProcess):
 class ApiProcess(ManagedProcess):
     """The production entry point under gunicorn."""
 
-    def __init__(self, environ):
+    def __init__(self, environ, **popen_options):
         port = find_free_port()
         arguments = ["--bind", f"{LOOPBACK_ADDRESS}:{port}", "--workers", "1", "wsgi:app"]
-        super().__init__([sys.executable, "-m", "gunicorn", *arguments], environ, port)
+        command = [sys.executable, "-m", "gunicorn", *arguments]
+        super().__init__(command, environ, port, **popen_options)
         self.url = f"http://{LOOPBACK_ADDRESS}:{port}"
 
 
 class WorkerProcess(ManagedProcess):
     """The production entry point under a prefork Celery worker, without beat."""
 
-    def __init__(self, environ):
-        arguments = ["--app", "wsgi:celery_app", "worker", "--concurrency=1", "--without-mingle"]
-        super().__init__([sys.executable, "-m", "celery", "--quiet", *arguments], environ)
+    def __init__(self, environ, **popen_options):
+        command = [*CELERY_COMMAND, "worker", "--concurrency=1", "--without-mingle"]
+        super().__init__(command, environ, **popen_options)
+
+
+class BeatProcess(ManagedProcess):
+    """The production entry point under Celery beat."""
+
+    def __init__(self, environ, schedule_path, **popen_options):
+        command = [*CELERY_COMMAND, "beat", f"--schedule={schedule_path}"]
+        super().__init__(command, environ, **popen_options)
 
 
 def _read_inherited_variables():
