@@ -174,6 +174,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_drills")),
     )
     op.create_table(
+        "overview_snapshots",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("audit_entry_id", sa.BigInteger(), nullable=True),
+        sa.Column("student_count", sa.Integer(), nullable=False),
+        sa.Column("mentor_count", sa.Integer(), nullable=False),
+        sa.Column("unpaired_count", sa.Integer(), nullable=False),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("unpaired_review_count", sa.Integer(), nullable=False),
+        sa.Column("mean_band", sa.Double(), nullable=True),
+        sa.Column("mean_change", sa.Double(), nullable=True),
+        sa.Column(
+            "stage_counts",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column(
+            "class_figures",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_overview_snapshots_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("school_id", name=op.f("pk_overview_snapshots")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -233,6 +263,14 @@ def upgrade() -> None:
         sa.Column("is_form_repeated", sa.Boolean(), nullable=False),
         sa.Column("target_band", sa.Double(), nullable=False),
         sa.Column("overall_band", sa.Double(), nullable=True),
+        sa.Column(
+            "skill_bands", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "criterion_bands",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
@@ -246,7 +284,12 @@ def upgrade() -> None:
             ["version_id"], ["content_versions.id"], name=op.f("fk_assessments_version_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assessments")),
-        sa.UniqueConstraint("user_id", "number", name=op.f("uq_assessments_user_id_number")),
+        sa.UniqueConstraint(
+            "user_id",
+            "number",
+            name=op.f("uq_assessments_user_id_number"),
+            postgresql_include=["submitted_at", "overall_band"],
+        ),
     )
     op.create_index(
         op.f("ix_assessments_user_id"),
@@ -636,6 +679,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
         sa.UniqueConstraint("assessment_id", "skill", name=op.f("uq_attempts_assessment_id_skill")),
+    )
+    op.create_index(
+        op.f("ix_attempts_ai_deadline_at"),
+        "attempts",
+        ["ai_deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("ai_deadline_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_attempts_recording_id"), "attempts", ["recording_id"], unique=False)
     op.create_index(op.f("ix_attempts_rewrite_of_id"), "attempts", ["rewrite_of_id"], unique=False)
@@ -1120,6 +1170,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attempts_user_id_created_at_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_rewrite_of_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_recording_id"), table_name="attempts")
+    op.drop_index(
+        op.f("ix_attempts_ai_deadline_at"),
+        table_name="attempts",
+        postgresql_where=sa.text("ai_deadline_at IS NOT NULL"),
+    )
     op.drop_table("attempts")
     op.drop_index(op.f("ix_scheduled_items_user_id_due_at"), table_name="scheduled_items")
     op.drop_table("scheduled_items")
@@ -1158,6 +1213,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_school_id_role_is_disabled"), table_name="users")
     op.drop_index(op.f("ix_users_mentor_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("overview_snapshots")
     op.drop_table("drills")
     op.drop_index(op.f("ix_courses_school_id"), table_name="courses")
     op.drop_table("courses")
