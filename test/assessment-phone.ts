@@ -1,29 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Assessment, ItemGroup } from '@/api';
 
 import { buildAssessment, buildGroupRun } from './factories/assessments';
 import { buildDiagnosingCycle } from './factories/reports';
-import { advanceTime, FakePhone } from './fake-phone';
+import { FakePhone } from './fake-phone';
+import { pressButton } from './interactions';
 
 export const ASSESSMENT_PATH = '/assessments/assessment-1';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
-
-export async function typeEssay(text: string) {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Your answer' }));
-  fireEvent.changeText(screen.getByLabelText('Your answer'), text);
-  await advanceTime(0);
-}
-
-export async function recordTake(durationMs: number, startLabel = 'Start recording') {
-  await pressButton(startLabel);
-  await advanceTime(durationMs);
-  await pressButton('Stop recording');
-}
 
 /** Moves the clock without running timers, as happens while the app is suspended or killed. */
 export function skipTime(durationMs: number) {

@@ -9,7 +9,8 @@ import {
   buildSection,
   buildSpeakingDrill,
 } from './factories/drills';
-import { advanceTime, FakePhone } from './fake-phone';
+import { FakePhone } from './fake-phone';
+import { pressButton, pressElement } from './interactions';
 
 /** Returns a signed-in student's phone whose API has one drill per skill. Reading is a "must". */
 export async function createPracticePhone() {
@@ -27,14 +28,9 @@ export async function createPracticePhone() {
   return phone;
 }
 
-export async function pressElement(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-}
-
 /** Answers both questions of the open Reading drill and submits it. */
 export async function submitReadingDrill() {
   await pressElement('radio', /Not Given/);
   fireEvent.changeText(screen.getByLabelText('Question 2'), 'parks');
-  await pressElement('button', 'Submit');
+  await pressButton('Submit');
 }

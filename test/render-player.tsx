@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 
 import type { ItemGroup } from '@/api';
 import { ItemGroupPlayer } from '@/components/player/ItemGroupPlayer';
-import { UserServicesContext } from '@/contexts/ServicesContext';
+import { ServicesContext, UserServicesContext } from '@/contexts/ServicesContext';
 import { EMPTY_DRAFT } from '@/domain/group-draft';
 
 import { advanceTime, FakePhone } from './fake-phone';
@@ -18,25 +18,27 @@ export async function renderPlayer(group: ItemGroup, phone = new FakePhone()) {
   const onSubmit = jest.fn();
   await phone.signIn();
   render(
-    <UserServicesContext value={phone.userServices}>
-      <NavigationContainer initialState={{ routes: [{ name: 'Previous' }, { name: 'Player' }] }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Previous">{() => <Text>Previous screen</Text>}</Stack.Screen>
-          <Stack.Screen name="Player">
-            {({ navigation }) => (
-              <ItemGroupPlayer
-                group={group}
-                title="Drill"
-                initialDraft={EMPTY_DRAFT}
-                onChange={onChange}
-                onClose={navigation.goBack}
-                submit={{ label: 'Submit', onSubmit }}
-              />
-            )}
-          </Stack.Screen>
-        </Stack.Navigator>
-      </NavigationContainer>
-    </UserServicesContext>,
+    <ServicesContext value={phone.services}>
+      <UserServicesContext value={phone.userServices}>
+        <NavigationContainer initialState={{ routes: [{ name: 'Previous' }, { name: 'Player' }] }}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Previous">{() => <Text>Previous screen</Text>}</Stack.Screen>
+            <Stack.Screen name="Player">
+              {({ navigation }) => (
+                <ItemGroupPlayer
+                  group={group}
+                  title="Drill"
+                  initialDraft={EMPTY_DRAFT}
+                  onChange={onChange}
+                  onClose={navigation.goBack}
+                  submit={{ label: 'Submit', onSubmit }}
+                />
+              )}
+            </Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </UserServicesContext>
+    </ServicesContext>,
   );
   await advanceTime(0);
   return { phone, onChange, onSubmit, getLatestDraft: () => onChange.mock.lastCall?.[0] };

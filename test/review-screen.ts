@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ReviewDetail } from '@/api';
 
@@ -6,7 +6,7 @@ import { buildEssayAttempt } from './factories/attempts';
 import { buildAiRating, buildFeedback } from './factories/feedback';
 import { buildReviewDetail } from './factories/reviews';
 import { buildMentor } from './factories/users';
-import { advanceTime, FakePhone } from './fake-phone';
+import { FakePhone } from './fake-phone';
 
 export const SEND_ROUTE = 'PUT /reviews/attempt-1';
 export const DRAFT_ROUTE = 'PUT /reviews/attempt-1/draft';
@@ -31,10 +31,4 @@ export async function openReview(overrides: Partial<ReviewDetail> = {}) {
   await phone.openApp('reviews/attempt-1');
   await screen.findByText('Fewer fillers.');
   return phone;
-}
-
-/** One tap, followed by the requests and renders that it causes. */
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(50);
 }

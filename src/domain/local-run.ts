@@ -19,8 +19,8 @@ export interface LocalRun {
   baseDeadlineMs: number;
   interruptionSeconds: number;
   audioPositionSeconds: number;
-  /** Since when the audio should have been advancing from its position. null if none is pending. */
-  audioPendingSinceMs: number | null;
+  /** When the audio is due to play from its position. null if there is none, or it has ended. */
+  audioStartMs: number | null;
   unsentAnswer: GroupAnswer | null;
   uploadedRecordingId: string | null;
   sentInterruptionSeconds: number;
@@ -39,7 +39,7 @@ export function createLocalRun(group: ItemGroup, timer: GroupTimer): LocalRun {
     baseDeadlineMs: Date.parse(timer.deadlineAt) - timer.interruptionSeconds * 1000,
     interruptionSeconds: timer.interruptionSeconds,
     audioPositionSeconds: 0,
-    audioPendingSinceMs: group.audio ? audioStartMs : null,
+    audioStartMs: group.audio ? audioStartMs : null,
     unsentAnswer: null,
     uploadedRecordingId: null,
     sentInterruptionSeconds: timer.interruptionSeconds,
@@ -79,21 +79,18 @@ function restoreLocalRun(group: ItemGroup, run: GroupRun, isFinished: boolean): 
   };
 }
 
-/** Returns the time left, which stands still during an interruption. */
 export function calculateRemainingSeconds(run: LocalRun, nowMs: number): number {
-  const extensionSeconds = sumInterruptionSeconds(run, run.audioPositionSeconds, nowMs);
-  return (run.baseDeadlineMs + Math.round(extensionSeconds * 1000) - nowMs) / 1000;
+  return (run.baseDeadlineMs + Math.round(run.interruptionSeconds * 1000) - nowMs) / 1000;
 }
 
-/** Returns the run's total, including the time by which positionSeconds lags behind the clock. */
+/** Returns the run's total, plus the part of elapsedMs that did not advance the audio. */
 export function sumInterruptionSeconds(
   run: LocalRun,
   positionSeconds: number,
-  nowMs: number,
+  elapsedMs: number,
 ): number {
-  if (run.audioPendingSinceMs === null) return run.interruptionSeconds;
-  const playedSeconds = positionSeconds - run.audioPositionSeconds;
-  const lagSeconds = (nowMs - run.audioPendingSinceMs) / 1000 - playedSeconds;
+  const playedSeconds = Math.max(positionSeconds - run.audioPositionSeconds, 0);
+  const lagSeconds = elapsedMs / 1000 - playedSeconds;
   if (lagSeconds < MIN_INTERRUPTION_SECONDS) return run.interruptionSeconds;
   return Math.min(run.interruptionSeconds + lagSeconds, MAX_INTERRUPTION_SECONDS);
 }

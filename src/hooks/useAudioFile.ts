@@ -22,8 +22,7 @@ export function useAudioFile(location: AudioFileLocation | null): AudioFile {
     if (!apiPath || !fileName) return;
     let isCurrent = true;
     const loadUri = async () => {
-      // An unsent recording must not enter the download cache, which would later delete it.
-      if (!(await files.hasFile(fileName))) await downloads.fetchAudio(apiPath, fileName);
+      await downloads.fetchAudio(apiPath, fileName);
       return files.getFileUri(fileName);
     };
     loadUri().then(

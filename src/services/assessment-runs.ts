@@ -13,6 +13,12 @@ import type { UserScope } from './scopes';
 
 /** The phone's record of the unfinished assessment's timers and answers. It sends no request. */
 export class AssessmentRuns {
+  /**
+   * By id of a group on screen: since when its audio should have been advancing, or null. It is not
+   * persisted, so neither leaving a group nor restarting the app extends a deadline.
+   */
+  private readonly audioPendingTimes = new Map<string, number | null>();
+
   constructor(
     private readonly scope: UserScope,
     private readonly onUnsentChange: () => void,
@@ -32,7 +38,9 @@ export class AssessmentRuns {
 
   getRemainingSeconds(groupId: string): number {
     const run = this.getRun(groupId);
-    return run ? calculateRemainingSeconds(run, this.getServerTimeMs()) : 0;
+    if (!run) return 0;
+    const interruptionSeconds = this.measureInterruptions(run, run.audioPositionSeconds);
+    return calculateRemainingSeconds({ ...run, interruptionSeconds }, this.getServerTimeMs());
   }
 
   /** Reconciles the runs with an unfinished assessment that has just been fetched. */
@@ -73,14 +81,30 @@ export class AssessmentRuns {
     return updateRun(this.store, group.id, () => ({ draft, unsentAnswer, rejectionCode: null }));
   }
 
+  /** Lets audio interruptions extend the group's deadline, until the returned function is called. */
+  trackInterruptions(groupId: string): () => void {
+    const audioStartMs = this.getRun(groupId)?.audioStartMs ?? 0;
+    const isAudioScheduled = audioStartMs > this.getServerTimeMs();
+    this.audioPendingTimes.set(groupId, isAudioScheduled ? audioStartMs : null);
+    return () => {
+      const run = this.getRun(groupId);
+      if (run?.status === 'in_progress') {
+        this.saveAudioProgress(groupId, run.audioPositionSeconds, run.audioStartMs !== null);
+      }
+      this.audioPendingTimes.delete(groupId);
+    };
+  }
+
   /** Saves the audio's position, and extends the deadline by any interruption since the last. */
   saveAudioProgress(groupId: string, positionSeconds: number, isPending: boolean): void {
-    const nowMs = this.getServerTimeMs();
     this.updateTimer(groupId, (run) => ({
-      interruptionSeconds: Math.round(sumInterruptionSeconds(run, positionSeconds, nowMs)),
+      interruptionSeconds: Math.round(this.measureInterruptions(run, positionSeconds)),
       audioPositionSeconds: positionSeconds,
-      audioPendingSinceMs: isPending ? nowMs : null,
+      audioStartMs: isPending ? run.audioStartMs : null,
     }));
+    if (this.audioPendingTimes.has(groupId)) {
+      this.audioPendingTimes.set(groupId, isPending ? this.getServerTimeMs() : null);
+    }
   }
 
   endRun(groupId: string, status: 'finished' | 'expired'): void {
@@ -92,6 +116,12 @@ export class AssessmentRuns {
       if (status === 'in_progress' && this.getRemainingSeconds(groupId) <= 0)
         this.endRun(groupId, 'expired');
     }
+  }
+
+  private measureInterruptions(run: LocalRun, positionSeconds: number): number {
+    const nowMs = this.getServerTimeMs();
+    const elapsedMs = nowMs - (this.audioPendingTimes.get(run.groupId) ?? nowMs);
+    return sumInterruptionSeconds(run, positionSeconds, elapsedMs);
   }
 
   private updateTimer(groupId: string, getChange: (run: LocalRun) => Partial<LocalRun>): void {

@@ -34,7 +34,7 @@ async function sendRun(scope: UserScope, path: GroupPath, run: LocalRun): Promis
 async function sendRecording({ files, stores }: UserScope, run: LocalRun): Promise<void> {
   const { recording } = run.draft;
   if (!recording || recording.id === run.uploadedRecordingId) return;
-  await files.uploadFile(`/recordings/${recording.id}`, recording.fileName);
+  await files.uploadRecording(recording);
   await updateRun(stores.assessmentAnswers, run.groupId, () => ({
     uploadedRecordingId: recording.id,
   }));

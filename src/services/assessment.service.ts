@@ -103,7 +103,7 @@ export class AssessmentService {
     const { files, signal } = this.scope;
     const { recording } = draft;
     await this.consents.sendPendingWithdrawals();
-    if (recording) await files.uploadFile(`/recordings/${recording.id}`, recording.fileName);
+    if (recording) await files.uploadRecording(recording);
     const { data } = await supplyMissingAnswer({
       path: { assessment_id: assessmentId, group_id: group.id },
       body: {

@@ -1,8 +1,7 @@
+import type { ProgressListener } from './file.service';
 import type { UserScope } from './scopes';
 
 const MAX_FILE_COUNT = 12;
-
-type ProgressListener = (byteCount: number) => void;
 
 /**
  * Keeps the MAX_FILE_COUNT most recently used audio files until the session ends. It never deletes

@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 
+import type { LocalRecording } from '@/domain/group-draft';
 import type { TransferRequest, TransferResponse } from '@/lib/adapters/file-storage';
 import { buildBearerHeader, type RequestAuthorizer } from '@/lib/http-client';
 import { createResponseError } from '@/lib/request-error';
@@ -8,7 +9,7 @@ import type { DeviceAdapters } from './scopes';
 
 const IDLE_TIMEOUT_MS = 30_000;
 
-type ProgressListener = (byteCount: number) => void;
+export type ProgressListener = (byteCount: number) => void;
 type Transfer = (request: TransferRequest) => Promise<TransferResponse>;
 
 /** One user's files, addressed by name. A failed transfer throws as a failed API call does. */
@@ -41,10 +42,15 @@ export class FileService {
     return this.runTransfer(transfer, apiPath, onProgress);
   }
 
-  uploadFile(apiPath: string, fileName: string, onProgress?: ProgressListener): Promise<void> {
+  /** A missing file fails permanently, with the code "recording_missing". */
+  async uploadRecording({ id, fileName }: LocalRecording): Promise<void> {
+    if (!(await this.hasFile(fileName))) {
+      const message = `No file is named ${fileName}.`;
+      throw createResponseError(422, { code: 'recording_missing', message, fieldErrors: {} });
+    }
     const transfer: Transfer = (request) =>
       this.device.fileStorage.uploadFile(this.buildPath(fileName), request);
-    return this.runTransfer(transfer, apiPath, onProgress);
+    await this.runTransfer(transfer, `/recordings/${id}`);
   }
 
   private buildPath(fileName: string): string {

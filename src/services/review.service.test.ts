@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiError } from '@test/fake-api';
 import { advanceTime } from '@test/fake-phone';
-import { DRAFT_ROUTE, openReview, pressControl, SEND_ROUTE } from '@test/review-screen';
+import { pressElementAndWait } from '@test/interactions';
+import { DRAFT_ROUTE, openReview, SEND_ROUTE } from '@test/review-screen';
 
 async function typeComment(comment) {
   fireEvent.changeText(screen.getByLabelText('Comment'), comment);
@@ -48,7 +49,7 @@ test('a review waits for the draft upload in progress', async () => {
   await typeComment('Good start.');
   await advanceTime(1_000);
 
-  await pressControl('button', 'Send comment and open next');
+  await pressElementAndWait('button', 'Send comment and open next');
   expect(phone.api.getRequests(SEND_ROUTE)).toHaveLength(0);
   finishUpload(null);
   await advanceTime(50);
@@ -60,7 +61,7 @@ test('no draft is uploaded after its review is sent', async () => {
   const phone = await openReview({ requiresBands: false });
   await typeComment('Good start.');
 
-  await pressControl('button', 'Send comment and open next');
+  await pressElementAndWait('button', 'Send comment and open next');
   await advanceTime(5_000);
 
   expect(listDraftComments(phone)).toEqual([]);
@@ -71,7 +72,7 @@ test('a review that fails to send stays in the form and is saved as a draft', as
   phone.api.setResponse(SEND_ROUTE, () => Promise.reject(createApiError(500, 'server_error')));
   await typeComment('Good start.');
 
-  await pressControl('button', 'Send comment and open next');
+  await pressElementAndWait('button', 'Send comment and open next');
   await advanceTime(1_000);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/The server has a problem/);

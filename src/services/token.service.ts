@@ -10,6 +10,7 @@ export type SessionEndReason = 'session_expired' | 'account_disabled';
 /** The tokens of one session. HTTP requests, file transfers and the socket all refresh here. */
 export class TokenService implements RequestAuthorizer {
   private pendingRefresh: Promise<void> | null = null;
+  private readonly expiryListeners = new Set<() => Promise<void>>();
 
   constructor(
     private tokens: Tokens,
@@ -48,6 +49,12 @@ export class TokenService implements RequestAuthorizer {
     await this.pendingRefresh;
   }
 
+  /** When the server ends the session, awaits listener before closing it. Returns an unsubscriber. */
+  subscribeToExpiry(listener: () => Promise<void>): () => void {
+    this.expiryListeners.add(listener);
+    return () => void this.expiryListeners.delete(listener);
+  }
+
   async revokeTokens(): Promise<void> {
     await signOut({ headers: buildBearerHeader(this.tokens.refreshToken), throwOnError: false });
   }
@@ -62,14 +69,22 @@ export class TokenService implements RequestAuthorizer {
   }
 
   private async runInSession<Result>(action: () => Promise<Result>): Promise<Result> {
-    if (this.signal.aborted) throw new CanceledError('The session has ended.');
+    this.assertSessionActive();
     try {
-      return await action();
+      const result = await action();
+      // A file transfer can outlive its session, and its caller would overwrite the next one's stores.
+      this.assertSessionActive();
+      return result;
     } catch (error) {
       const code = getErrorCode(error);
       if (code !== 'session_expired' && code !== 'account_disabled') throw error;
+      for (const listener of this.expiryListeners) await listener();
       if (!this.signal.aborted) this.onSessionEnd(code);
       throw new CanceledError(`The session has ended: ${code}.`);
     }
+  }
+
+  private assertSessionActive(): void {
+    if (this.signal.aborted) throw new CanceledError('The session has ended.');
   }
 }

@@ -45,7 +45,10 @@ export class UploadQueueService {
 
   /** Replaces rejectedAttempt with a new attempt at the end of the queue, and returns its id. */
   async resubmitAttempt(rejectedAttempt: QueuedAttempt, draft: GroupDraft): Promise<string> {
-    const attemptId = await this.appendAttempt(rejectedAttempt.target, draft);
+    const { target, rejectionCode } = rejectedAttempt;
+    // No edit can correct rewriteOfId, so the answer is sent as a separate attempt.
+    const rewriteOfId = rejectionCode === 'rewrite_mismatch' ? undefined : target.rewriteOfId;
+    const attemptId = await this.appendAttempt({ ...target, rewriteOfId }, draft);
     await this.deleteAttempt(rejectedAttempt).catch(console.warn);
     this.retryLoop.requestRun();
     return attemptId;
@@ -91,14 +94,10 @@ export class UploadQueueService {
 
   /** Deletes attempt or marks it rejected. Rejects after a retryable failure. */
   private async uploadAttempt(attempt: QueuedAttempt): Promise<void> {
-    const { files } = this.scope;
     const recording = attempt.isRecordingUploaded ? null : attempt.draft.recording;
-    if (recording && !(await files.hasFile(recording.fileName))) {
-      return this.updateAttempt(attempt.id, { rejectionCode: 'recording_missing' });
-    }
     try {
       if (recording) {
-        await files.uploadFile(`/recordings/${recording.id}`, recording.fileName);
+        await this.scope.files.uploadRecording(recording);
         await this.updateAttempt(attempt.id, { isRecordingUploaded: true });
       }
       this.cacheResult(attempt.target, await this.postAttempt(attempt));
@@ -180,10 +179,8 @@ export class UploadQueueService {
     return this.scope.stores.uploadQueue.getState().attempts;
   }
 
-  private async saveAttempts(attempts: QueuedAttempt[]): Promise<void> {
-    // A file transfer can outlive its session, and a write would replace the next session's queue.
-    if (this.scope.signal.aborted) throw new Error('The session has ended.');
-    await this.scope.stores.uploadQueue.saveState({ attempts });
+  private saveAttempts(attempts: QueuedAttempt[]): Promise<void> {
+    return this.scope.stores.uploadQueue.saveState({ attempts });
   }
 
   private deleteDraft(target: AttemptTarget): Promise<void> {

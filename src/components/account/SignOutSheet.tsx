@@ -15,7 +15,7 @@ export function SignOutSheet({ isOpen, onClose }: Omit<SheetProps, 'title'>) {
       title={t('account.signOut.title')}
       message={t('account.signOut.message')}
       confirmLabel={t('account.signOut.action')}
-      onConfirm={() => void session.signOut()}
+      onConfirm={() => void session.signOut().catch(console.warn)}
       onClose={onClose}
     >
       {hasUnsentWork && <Notice tone="warning" message={t('account.signOut.unsentWork')} />}

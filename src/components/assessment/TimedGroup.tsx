@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import type { ItemGroup } from '@/api';
 import type { PlayOnceOptions } from '@/components/audio/PlayOnceAudio';
@@ -15,6 +15,7 @@ export function TimedGroup({ title, group }: { title: string; group: ItemGroup }
   const navigation = useNavigation();
   const { runs } = useUserServices().assessments;
   const [audioStart] = useState(() => getAudioStart(runs.getRun(group.id), runs.getServerTimeMs()));
+  useFocusEffect(useCallback(() => runs.trackInterruptions(group.id), [runs, group.id]));
 
   return (
     <ItemGroupPlayer
@@ -42,7 +43,8 @@ export function TimedGroup({ title, group }: { title: string; group: ItemGroup }
 }
 
 function getAudioStart(run: LocalRun | undefined, nowMs: number): PlayOnceOptions['start'] {
-  if (!run?.audioPendingSinceMs) return null;
-  const delaySeconds = Math.max(0, (run.audioPendingSinceMs - nowMs) / 1000);
-  return { positionSeconds: run.audioPositionSeconds, delaySeconds };
+  if (!run?.audioStartMs) return null;
+  const positionSeconds = run.audioPositionSeconds;
+  const delaySeconds = positionSeconds > 0 ? 0 : Math.max(0, (run.audioStartMs - nowMs) / 1000);
+  return { positionSeconds, delaySeconds };
 }

@@ -41,8 +41,9 @@ export function MenteeRow({ mentee }: { mentee: MenteeSummary }) {
       {overallBand !== null && (
         <View style={tw`items-end`}>
           <AppText variant="subheading">{formatBand(overallBand)}</AppText>
+          {/* The list has no reliability flag, so a gain is not highlighted. */}
           {bandChange ? (
-            <AppText variant="captionStrong" color={bandChange > 0 ? 'primary' : 'muted'}>
+            <AppText variant="captionStrong" color="muted">
               {formatBandChange(bandChange)}
             </AppText>
           ) : null}

@@ -1,6 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, typeEssay } from '@test/assessment-phone';
 import {
   buildEssayGroup,
   buildGroup,
@@ -10,14 +9,10 @@ import {
 } from '@test/factories/content';
 import { fakeAudio } from '@test/fake-audio';
 import { advanceTime, FakePhone } from '@test/fake-phone';
+import { pressButton, pressElement, typeEssay } from '@test/interactions';
 import { renderPlayer } from '@test/render-player';
 
 const OPTIONS = buildOptions('Cost', 'Noise', 'Space');
-
-async function pressOption(role, name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
 
 function renderItem(overrides) {
   return renderPlayer(
@@ -35,8 +30,8 @@ describe('keyed items', () => {
   test('a second single choice replaces the first', async () => {
     const { getLatestDraft } = await renderItem({});
 
-    await pressOption('radio', 'A. Cost');
-    await pressOption('radio', 'C. Space');
+    await pressElement('radio', 'A. Cost');
+    await pressElement('radio', 'C. Space');
 
     expect(getLatestDraft().answers).toEqual({ q1: ['C'] });
   });
@@ -44,7 +39,7 @@ describe('keyed items', () => {
   test('Choose TWO refuses a third option and says why', async () => {
     const { getLatestDraft } = await renderItem(chooseTwo);
 
-    for (const name of ['A. Cost', 'B. Noise', 'C. Space']) await pressOption('checkbox', name);
+    for (const name of ['A. Cost', 'B. Noise', 'C. Space']) await pressElement('checkbox', name);
 
     expect(getLatestDraft().answers).toEqual({ q1: ['A', 'B'] });
     expect(screen.getByText(/You have already chosen 2/)).toBeOnTheScreen();
@@ -53,14 +48,14 @@ describe('keyed items', () => {
   test('Choose TWO removes an option that is pressed again', async () => {
     const { getLatestDraft } = await renderItem(chooseTwo);
 
-    for (const name of ['A. Cost', 'B. Noise', 'A. Cost']) await pressOption('checkbox', name);
+    for (const name of ['A. Cost', 'B. Noise', 'A. Cost']) await pressElement('checkbox', name);
 
     expect(getLatestDraft().answers).toEqual({ q1: ['B'] });
   });
 
   test('submitting one option of a Choose TWO asks first', async () => {
     await renderItem(chooseTwo);
-    await pressOption('checkbox', 'A. Cost');
+    await pressElement('checkbox', 'A. Cost');
 
     await pressButton('Submit');
 
@@ -71,7 +66,7 @@ describe('keyed items', () => {
     await renderItem({ questionType: 'matching_headings', interaction: 'matching' });
 
     await pressButton('Question 1: Choose an answer');
-    await pressOption('radio', 'B. Noise');
+    await pressElement('radio', 'B. Noise');
 
     expect(screen.getByRole('button', { name: 'Question 1: Noise' })).toBeCollapsed();
   });
@@ -88,7 +83,7 @@ describe('keyed items', () => {
 
   test('submitting with a blank asks first and names the question', async () => {
     const { onSubmit } = await renderPlayer(buildGroup());
-    await pressOption('radio', 'B. False');
+    await pressElement('radio', 'B. False');
 
     await pressButton('Submit');
 

@@ -46,7 +46,7 @@ export function ItemGroupPlayer({
     >
       <PlayerBody {...bodyProps} store={store} />
       <PlayerFooter group={group} store={store} submit={submit} isTimed={isTimed} />
-      <LeaveGuard store={store} isTimed={isTimed} hasAudio={group.audio !== null} />
+      <LeaveGuard store={store} isTimed={isTimed} />
     </Screen>
   );
 }

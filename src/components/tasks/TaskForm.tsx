@@ -14,9 +14,9 @@ import {
   ScreenFooter,
 } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
-import { addCalendarDays } from '@/domain/calendar-dates';
+import { addCalendarDays, type CalendarDate } from '@/domain/calendar-dates';
 import { getTaskMaterial, type Material } from '@/domain/materials';
-import { buildTaskInput, reconcileSelection } from '@/domain/task-input';
+import { type AssigneeSelection, buildTaskInput, reconcileSelection } from '@/domain/task-input';
 import { useSchoolToday } from '@/hooks/useSchoolDates';
 import { useSaveTask } from '@/hooks/useTasks';
 
@@ -52,11 +52,10 @@ export function TaskForm({
   const defaultDueDate = addCalendarDays(useSchoolToday(), DEFAULT_DAYS_UNTIL_DUE);
   // Every retry sends the same id, so a lost response cannot assign the task twice.
   const [taskId] = useState(() => task?.id ?? randomUUID());
-  const [dueDate, setDueDate] = useState(task?.dueDate ?? defaultDueDate);
-  const [selection, setSelection] = useState({
-    classId: task?.classId ?? null,
-    studentIds: initialStudentIds,
-  });
+  // task can come from the cache, so each field follows its refetch until the mentor changes it.
+  const [dueDate = task?.dueDate ?? defaultDueDate, setDueDate] = useState<CalendarDate>();
+  const initialSelection = { classId: task?.classId ?? null, studentIds: initialStudentIds };
+  const [selection = initialSelection, setSelection] = useState<AssigneeSelection>();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const savedMaterial = task && getTaskMaterial(task);
   const material = chosenMaterial ?? savedMaterial;

@@ -1,19 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  ASSESSMENT_PATH,
-  AssessmentPhone,
-  pressButton,
-  recordTake,
-  skipTime,
-  typeEssay,
-} from '@test/assessment-phone';
+import { ASSESSMENT_PATH, AssessmentPhone, skipTime } from '@test/assessment-phone';
 import { buildEssayAttempt } from '@test/factories/attempts';
 import { buildConsent, buildConsents } from '@test/factories/consents';
 import { buildEssayGroup, buildGroup, buildSpeakingGroup } from '@test/factories/content';
 import { buildCycle, buildReport } from '@test/factories/reports';
 import { createApiError } from '@test/fake-api';
 import { advanceTime } from '@test/fake-phone';
+import { pressButton, recordTake, typeEssay } from '@test/interactions';
 
 const SUBMIT_ROUTE = `POST ${ASSESSMENT_PATH}/submit`;
 
@@ -149,6 +143,21 @@ describe('an essay that is too long at the deadline', () => {
 
     expect(phone.getRequestBodies('/answer').at(-1)).toEqual({ text: 'I agree.' });
   });
+});
+
+test('a recording whose file is missing can be recorded again', async () => {
+  const phone = new AssessmentPhone([buildSpeakingGroup()]);
+  await phone.startFirstGroup();
+  await phone.setOnline(false);
+  await recordTake(5_000);
+  await pressButton('Finish this part');
+  await pressButton('Continue');
+
+  phone.fileStorage.files.clear();
+  await phone.setOnline(true);
+
+  expect(screen.getByText(/The recording is no longer on this phone/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Fix your answer' })).toBeOnTheScreen();
 });
 
 test('the microphone check confirms that it heard the student', async () => {

@@ -5,7 +5,8 @@ import { buildDrill, buildListeningDrill, buildMission } from '@test/factories/d
 import { buildMentor } from '@test/factories/users';
 import { fakeAudio } from '@test/fake-audio';
 import { advanceTime, type FakePhone } from '@test/fake-phone';
-import { createPracticePhone, pressElement, submitReadingDrill } from '@test/practice-phone';
+import { pressButton, pressElement } from '@test/interactions';
+import { createPracticePhone, submitReadingDrill } from '@test/practice-phone';
 
 let phone: FakePhone;
 
@@ -67,7 +68,7 @@ test('a typed item shows only its main accepted answer', async () => {
 test("Replay plays the evidence's seconds and stops", async () => {
   await openResult(buildListeningAttempt());
 
-  await pressElement('button', 'Replay 1:04–1:09');
+  await pressButton('Replay 1:04–1:09');
   await advanceTime(8_000);
 
   expect(fakeAudio.players.at(-1)).toMatchObject({ currentTime: 69, playing: false });
@@ -98,7 +99,7 @@ test('a history row opens its results', async () => {
   phone.api.setResponse('GET /attempts/attempt-1', buildAttempt());
   await phone.openApp('history');
 
-  await pressElement('button', /^Urban beekeeping/);
+  await pressButton(/^Urban beekeeping/);
 
   expect(await screen.findByText('Mistakes · 1')).toBeOnTheScreen();
 });
@@ -106,10 +107,10 @@ test('a history row opens its results', async () => {
 test("Next drill opens the mission's next drill", async () => {
   serveMission([buildDrill(), buildListeningDrill()]);
   await phone.openApp('missions/mission-1');
-  await pressElement('button', 'Start drill');
+  await pressButton('Start drill');
   await submitReadingDrill();
 
-  await pressElement('button', 'Next drill');
+  await pressButton('Next drill');
 
   expect(await screen.findByRole('heading', { name: 'Detail and Spelling' })).toBeOnTheScreen();
 });
@@ -117,10 +118,10 @@ test("Next drill opens the mission's next drill", async () => {
 test("a mission's last drill leads to its completion screen", async () => {
   serveMission([buildDrill()]);
   await phone.openApp('missions/mission-1');
-  await pressElement('button', 'Start drill');
+  await pressButton('Start drill');
   await submitReadingDrill();
 
-  await pressElement('button', 'Finish mission');
+  await pressButton('Finish mission');
 
   expect(await screen.findByRole('heading', { name: 'Mission complete' })).toBeOnTheScreen();
 });

@@ -6,7 +6,8 @@ import { buildGroup, buildItem, buildListeningGroup } from '@test/factories/cont
 import { createApiError } from '@test/fake-api';
 import { fakeAudio } from '@test/fake-audio';
 import { advanceTime, type FakePhone } from '@test/fake-phone';
-import { createPracticePhone, pressElement, submitReadingDrill } from '@test/practice-phone';
+import { pressButton, pressElement, recordTake, typeEssay } from '@test/interactions';
+import { createPracticePhone, submitReadingDrill } from '@test/practice-phone';
 
 let phone: FakePhone;
 
@@ -16,18 +17,6 @@ beforeEach(async () => {
 
 function findEssayField() {
   return screen.findByPlaceholderText('Write here, in English');
-}
-
-async function writeEssay(text) {
-  await pressElement('tab', 'Your answer');
-  fireEvent.changeText(await findEssayField(), text);
-  await advanceTime(0);
-}
-
-async function recordAnswer() {
-  await pressElement('button', 'Start recording');
-  await advanceTime(3_000);
-  await pressElement('button', 'Stop recording');
 }
 
 function listSentBodies(route = 'POST /attempts') {
@@ -42,7 +31,7 @@ describe('drafts', () => {
   test('an app killed 200 words into an essay restores all of them', async () => {
     const essay = 'word '.repeat(200);
     await phone.openApp('drills/writing-traffic');
-    await writeEssay(essay);
+    await typeEssay(essay);
     await phone.killApp();
 
     await phone.openApp('drills/writing-traffic');
@@ -53,7 +42,7 @@ describe('drafts', () => {
   test("a recording plays and uploads after the document directory's path changes", async () => {
     phone.api.setResponse('POST /attempts', () => new Promise(() => {}));
     await phone.openApp('drills/speaking-skill');
-    await recordAnswer();
+    await recordTake(3_000);
     const { recording } =
       phone.userServices.stores.drafts.getState().draftsByKey['drill:speaking-skill'];
     phone.api.setResponse(`PUT /recordings/${recording.id}`, {});
@@ -61,8 +50,8 @@ describe('drafts', () => {
     phone.fileStorage.documentDirectory = 'file:///moved';
 
     await phone.openApp('drills/speaking-skill');
-    await pressElement('button', 'Play');
-    await pressElement('button', 'Submit');
+    await pressButton('Play');
+    await pressButton('Submit');
 
     expect(fakeAudio.players.at(-1).source).toBe(`file:///moved/student-1/${recording.fileName}`);
     expect(listSentBodies()).toMatchObject([{ recordingId: recording.id }]);
@@ -70,13 +59,38 @@ describe('drafts', () => {
 
   test('closing a drill keeps its answers and marks it as in progress', async () => {
     await phone.openApp('drills');
-    await pressElement('button', /^Urban beekeeping/);
+    await pressButton(/^Urban beekeeping/);
     await pressElement('radio', /Not Given/);
 
-    await pressElement('button', 'Close');
-    await pressElement('button', /In progress/);
+    await pressButton('Close');
+    await pressButton(/In progress/);
 
     expect(await screen.findByRole('radio', { name: /Not Given/ })).toBeChecked();
+  });
+
+  test('a recording in progress when the session expires is kept', async () => {
+    await phone.openApp('drills/speaking-skill');
+    await pressButton('Start recording');
+    await advanceTime(9_000);
+
+    phone.api.revokeSessions();
+    phone.userServices.profile.refreshProfile();
+    await screen.findByText('Your session has expired. Sign in again.');
+    await phone.signIn();
+
+    expect(await screen.findByText('0:00 / 0:09')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Submit sends one attempt', async () => {
+    await phone.openApp('drills/writing-traffic');
+    await typeEssay('Cities need buses.');
+    const submitButton = screen.getByRole('button', { name: 'Submit' });
+
+    fireEvent.press(submitButton);
+    fireEvent.press(submitButton);
+    await advanceTime(100);
+
+    expect(listSentBodies()).toHaveLength(1);
   });
 
   test('submitting deletes the draft', async () => {
@@ -103,9 +117,9 @@ describe('essays', () => {
     [2_001, 'The limit is 2,000 words. Remove 1 word to send your answer.'],
   ])('an essay of %i words gets a message and is not sent', async (wordCount, expectedMessage) => {
     await phone.openApp('drills/writing-traffic');
-    await writeEssay('word '.repeat(wordCount));
+    await typeEssay('word '.repeat(wordCount));
 
-    await pressElement('button', 'Submit');
+    await pressButton('Submit');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(listSentBodies()).toEqual([]);
@@ -115,7 +129,7 @@ describe('essays', () => {
     phone.api.setResponse('GET /attempts/attempt-1', buildEssayAttempt());
     await phone.openApp('drills/writing-traffic?rewriteOfId=attempt-1');
 
-    await pressElement('button', 'Submit');
+    await pressButton('Submit');
 
     expect(listSentBodies()).toMatchObject([
       { text: 'Charging drivers is a good thing.', rewriteOfId: 'attempt-1' },
@@ -125,9 +139,9 @@ describe('essays', () => {
   test('a queued essay shows as saved, then opens its feedback when it uploads', async () => {
     phone.api.setResponse('POST /attempts', ({ body }) => buildEssayAttempt({ id: body.id }));
     await phone.openApp('drills/writing-traffic');
-    await writeEssay('Cities need buses.');
+    await typeEssay('Cities need buses.');
     await phone.setOnline(false);
-    await pressElement('button', 'Submit');
+    await pressButton('Submit');
     expect(await screen.findByText('Saved on this phone')).toBeOnTheScreen();
 
     await phone.setOnline(true);
@@ -140,8 +154,8 @@ describe('rejected attempts', () => {
   async function submitRejectedEssay() {
     rejectRequests('POST /attempts', 'essay_too_long');
     await phone.openApp('drills/writing-traffic');
-    await writeEssay('First version.');
-    await pressElement('button', 'Submit');
+    await typeEssay('First version.');
+    await pressButton('Submit');
   }
 
   test.each([
@@ -156,9 +170,9 @@ describe('rejected attempts', () => {
       .spyOn(phone.fileStorage, 'uploadFile')
       .mockResolvedValue({ status: 422, body: JSON.stringify({ code }) });
     await phone.openApp('drills/speaking-skill');
-    await recordAnswer();
+    await recordTake(3_000);
 
-    await pressElement('button', 'Submit');
+    await pressButton('Submit');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(phone.fileStorage.files.size).toBe(1);
@@ -167,24 +181,37 @@ describe('rejected attempts', () => {
   test('a rejected essay can be edited and sent again', async () => {
     await submitRejectedEssay();
     phone.api.setResponse('POST /attempts', ({ body }) => buildEssayAttempt({ id: body.id }));
-    await pressElement('button', 'Edit and send again');
+    await pressButton('Edit and send again');
     expect(await findEssayField()).toHaveDisplayValue('First version.');
 
-    await writeEssay('Second version.');
-    await pressElement('button', 'Submit');
+    await typeEssay('Second version.');
+    await pressButton('Submit');
 
     expect(listSentBodies().at(-1).text).toBe('Second version.');
     expect(phone.userServices.stores.uploadQueue.getState().attempts).toEqual([]);
+  });
+
+  test('a mismatched rewrite is explained, then sent as a separate attempt', async () => {
+    rejectRequests('POST /attempts', 'rewrite_mismatch');
+    phone.api.setResponse('GET /attempts/attempt-1', buildEssayAttempt());
+    await phone.openApp('drills/writing-traffic?rewriteOfId=attempt-1');
+    await pressButton('Submit');
+    expect(await screen.findByText(/cannot be compared with your earlier/)).toBeOnTheScreen();
+
+    await pressButton('Edit and send again');
+    await pressButton('Submit');
+
+    expect(listSentBodies().map((body) => body.rewriteOfId)).toEqual(['attempt-1', undefined]);
   });
 
   test('a rejected essay can be deleted from the upload queue', async () => {
     await submitRejectedEssay();
     await phone.killApp();
     await phone.openApp('drills');
-    await pressElement('button', /1 needs your attention/);
+    await pressButton(/1 needs your attention/);
 
-    await pressElement('button', 'Delete attempt');
-    await pressElement('button', 'Delete');
+    await pressButton('Delete attempt');
+    await pressButton('Delete');
 
     expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
   });
@@ -194,7 +221,7 @@ describe('rejected attempts', () => {
     await phone.killApp();
     await phone.openApp('menu');
 
-    await pressElement('button', 'Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByText(/Some of your work has not been sent/)).toBeOnTheScreen();
   });
@@ -216,9 +243,9 @@ describe('Review your mistakes', () => {
 
   test('a blank answer is confirmed, then sent as skipped', async () => {
     await openScheduledItems([buildGroup({ items: [buildItem()] })]);
-    await pressElement('button', 'Submit');
+    await pressButton('Submit');
 
-    await pressElement('button', 'Finish anyway');
+    await pressButton('Finish anyway');
 
     expect(listSentBodies(SCHEDULED_ROUTE)).toMatchObject([{ answers: { 'reading-bees.q1': [] } }]);
   });
@@ -227,9 +254,9 @@ describe('Review your mistakes', () => {
     await openScheduledItems([buildGroup({ items: [buildItem()] }), buildListeningGroup()]);
     await pressElement('radio', /False/);
     await phone.setOnline(false);
-    await pressElement('button', 'Submit');
+    await pressButton('Submit');
 
-    await pressElement('button', 'Keep reviewing');
+    await pressButton('Keep reviewing');
 
     expect(await screen.findByText('Booking a hall')).toBeOnTheScreen();
   });

@@ -4,7 +4,8 @@ import { screen } from '@testing-library/react-native';
 import { buildDrill, buildListeningDrill, buildMission } from '@test/factories/drills';
 import { fakeAudio } from '@test/fake-audio';
 import type { FakePhone } from '@test/fake-phone';
-import { createPracticePhone, pressElement, submitReadingDrill } from '@test/practice-phone';
+import { pressButton, pressElement } from '@test/interactions';
+import { createPracticePhone, submitReadingDrill } from '@test/practice-phone';
 
 let phone: FakePhone;
 
@@ -45,7 +46,7 @@ describe('filters', () => {
 
   test('the Downloaded chip leaves only downloaded drills', async () => {
     await phone.openApp('drills');
-    await pressElement('button', 'Download: Booking a hall, 484 KB');
+    await pressButton('Download: Booking a hall, 484 KB');
 
     await pressElement('radio', 'Downloaded');
 
@@ -70,7 +71,7 @@ describe('downloads', () => {
     await screen.findByRole('button', { name: /^Update download/ });
     await phone.setOnline(connectivity === 'online');
 
-    await pressElement('button', /^Urban beekeeping/);
+    await pressButton(/^Urban beekeeping/);
     await submitReadingDrill();
     await phone.setOnline(true);
 
@@ -82,8 +83,8 @@ describe('downloads', () => {
     await phone.openApp('menu/downloads');
     expect(await screen.findByText('2 drills · 488 KB')).toBeOnTheScreen();
 
-    await pressElement('button', 'Remove all');
-    await pressElement('button', 'Remove');
+    await pressButton('Remove all');
+    await pressButton('Remove');
 
     expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
   });
@@ -95,7 +96,7 @@ describe('offline with a downloaded mission and an empty query cache', () => {
     const mission = buildMission({ drills: drills.map((drill) => ({ ...drill, isDone: false })) });
     phone.api.setResponse('GET /missions', [mission]);
     await phone.openApp('missions/mission-1');
-    await pressElement('button', /Download · 488 KB/);
+    await pressButton(/Download · 488 KB/);
     await screen.findByText('Ready to use offline');
     await phone.killApp();
     await AsyncStorage.removeItem('bandstep:student-1:query-cache');
@@ -108,12 +109,12 @@ describe('offline with a downloaded mission and an empty query cache', () => {
   });
 
   test('the mission advances to a drill whose audio plays', async () => {
-    await pressElement('button', /Mission: Reading to 6.0/);
-    await pressElement('button', 'Start drill');
+    await pressButton(/Mission: Reading to 6.0/);
+    await pressButton('Start drill');
     await submitReadingDrill();
 
-    await pressElement('button', 'Next drill');
-    await pressElement('button', 'Play');
+    await pressButton('Next drill');
+    await pressButton('Play');
 
     expect(fakeAudio.players.at(-1)).toMatchObject({
       source: 'file:///documents/student-1/listening-hall.m4a',
@@ -122,10 +123,10 @@ describe('offline with a downloaded mission and an empty query cache', () => {
   });
 
   test('the Drills tab shows a queued attempt and counts it towards the mission', async () => {
-    await pressElement('button', /^Urban beekeeping/);
+    await pressButton(/^Urban beekeeping/);
     await submitReadingDrill();
 
-    await pressElement('button', 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('1 attempt to upload')).toBeOnTheScreen();
     expect(screen.getByText('1 of 2 drills done')).toBeOnTheScreen();

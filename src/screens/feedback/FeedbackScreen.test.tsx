@@ -18,6 +18,7 @@ import { buildMentor, buildStudent } from '@test/factories/users';
 import { fakeAudio } from '@test/fake-audio';
 import { advanceTime, FakePhone } from '@test/fake-phone';
 import { getFakeSocket } from '@test/fake-socket';
+import { pressElementAndWait } from '@test/interactions';
 
 const COMPLETE = { stage: 'complete', reviewReason: null, canRequestReview: false };
 
@@ -34,11 +35,6 @@ async function openFeedback(state = {}, user = buildStudent()) {
   await phone.openApp('feedback/attempt-1');
   await advanceTime(100);
   return phone;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 async function receiveReviewEvent() {
@@ -127,7 +123,7 @@ test('a student can ask a mentor to review an AI-rated answer', async () => {
     return buildFeedback();
   });
 
-  await pressButton('Ask for a mentor’s review');
+  await pressElementAndWait('button', 'Ask for a mentor’s review');
 
   expect(screen.getByText('Waiting for your mentor')).toBeOnTheScreen();
   expect(screen.queryByText('Ask for a mentor’s review')).toBeNull();
@@ -159,8 +155,8 @@ test('overlapping annotations open together, before the next sentence', async ()
 test('the list of annotations links to a drill', async () => {
   const phone = await openFeedback({ essayAnalysis: buildEssayAnalysis() });
 
-  await pressButton('List 1 note');
-  await pressButton('Practise this');
+  await pressElementAndWait('button', 'List 1 note');
+  await pressElementAndWait('button', 'Practise this');
 
   expect(phone.api.getRequests('GET /drills/writing-collocations')).toHaveLength(1);
 });
@@ -194,7 +190,7 @@ test.each([
     recordingAnalysis: buildRecordingAnalysis(),
   });
 
-  await pressButton(name);
+  await pressElementAndWait('button', name);
 
   expect(fakeAudio.players).toMatchObject([{ playing: true, currentTime }]);
 });
@@ -230,7 +226,7 @@ test('"Rewrite and compare" submits a rewrite of the attempt', async () => {
   const drill = buildDrill({ id: 'writing-traffic', group: buildEssayGroup() });
   phone.api.setResponse('GET /drills/writing-traffic', drill);
 
-  await pressButton('Rewrite and compare');
+  await pressElementAndWait('button', 'Rewrite and compare');
   fireEvent.press(await screen.findByRole('button', { name: 'Submit' }));
   await advanceTime(100);
 
@@ -253,11 +249,23 @@ test('a rewrite opens beside the old answer, with word counts and bands', async 
   expect(screen.getByLabelText('Now: Charging drivers is a good thing.')).toBeOnTheScreen();
 });
 
+test('playing one recording of a comparison pauses the other', async () => {
+  const rewriteOf = buildRecordingAttempt({ id: 'attempt-0' });
+  await openFeedback({ attempt: buildRecordingAttempt({ rewriteOf }) });
+
+  for (const playButton of screen.getAllByRole('button', { name: 'Play' })) {
+    fireEvent.press(playButton);
+    await advanceTime(1_000);
+  }
+
+  expect(fakeAudio.players.map(({ playing }) => playing)).toEqual([false, true]);
+});
+
 test("an assessment's answer leads to its report", async () => {
   const attempt = buildEssayAttempt({ drillId: null, assessmentId: 'assessment-1' });
   const phone = await openFeedback({ attempt });
 
-  await pressButton('Open your report');
+  await pressElementAndWait('button', 'Open your report');
 
   expect(phone.api.getRequests('GET /reports/assessment-1')).toHaveLength(1);
 });

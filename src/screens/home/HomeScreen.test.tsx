@@ -9,6 +9,7 @@ import {
   buildNextAction,
 } from '@test/factories/reports';
 import { advanceTime, FakePhone } from '@test/fake-phone';
+import { pressButton } from '@test/interactions';
 
 async function openHome(home, phone = new FakePhone()) {
   phone.api.setResponse('GET /home', home);
@@ -16,11 +17,6 @@ async function openHome(home, phone = new FakePhone()) {
   await phone.openApp();
   await screen.findByText('NEXT STEP');
   return phone;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 async function restartApp(phone: FakePhone) {

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { getLessonOptions } from '@/api';
 import { buildCourse, buildLesson, buildTask } from '@test/factories/classroom';
 import { createApiError, createNetworkError } from '@test/fake-api';
 import { advanceTime, FakePhone } from '@test/fake-phone';
+import { pressButton } from '@test/interactions';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'completion-1' }));
 
@@ -21,11 +23,6 @@ async function openLearning({ tasks = [buildTask()], courses = [], lesson = buil
   await phone.openApp('learning');
   await advanceTime(100);
   return phone;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 async function finishLesson() {
@@ -126,4 +123,17 @@ test('a lesson that was read before its task was assigned can be finished again'
   await finishLesson();
 
   expect(phone.api.getRequests(COMPLETION_ROUTE)).toHaveLength(1);
+});
+
+test('a lesson that a reminder opens over a finished one is unfinished', async () => {
+  const phone = await openLearning();
+  phone.api.setResponse('GET /lessons/lesson-2', buildLesson({ id: 'lesson-2' }));
+  await phone.userServices.queryClient.prefetchQuery(
+    getLessonOptions({ path: { lesson_id: 'lesson-2' } }),
+  );
+  await finishLesson();
+
+  act(() => phone.notificationScheduler.tapNotification({ path: '/lessons/lesson-2' }));
+
+  expect(await screen.findByRole('button', { name: 'Finish lesson' })).toBeOnTheScreen();
 });

@@ -47,7 +47,8 @@ export function LessonScreen({ route, navigation }: StackScreenProps<'Lesson'>) 
   );
 
   return (
-    <Screen header={header}>
+    // A reminder's deep link can change lessonId while this screen is open.
+    <Screen key={lessonId} header={header}>
       <QueryBoundary query={lessonQuery} skeleton={<LessonSkeleton />}>
         {(lesson) => (
           <>

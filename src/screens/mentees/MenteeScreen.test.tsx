@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { LIGHT_COLORS } from '@/constants/theme';
+import { buildMenteeSummary } from '@test/factories/classroom';
 import { buildDiagnosingCycle } from '@test/factories/reports';
 import { buildMentor } from '@test/factories/users';
 import { createApiError, createNetworkError } from '@test/fake-api';
@@ -60,4 +62,14 @@ test("a former mentee's cached details are hidden", async () => {
 
   expect(await screen.findByText('This is no longer available to you.')).toBeOnTheScreen();
   expect(screen.queryByText('Linh Tran')).toBeNull();
+});
+
+test('the list does not highlight a gain whose reliability is unknown', async () => {
+  const phone = new FakePhone(buildMentor());
+  phone.api.setResponse('GET /mentees', [buildMenteeSummary({ bandChange: 0.5 })]);
+  await phone.signIn();
+
+  await phone.openApp();
+
+  expect(await screen.findByText('+0.5')).toHaveStyle({ color: LIGHT_COLORS.muted });
 });

@@ -2,7 +2,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildMentor, buildStudent } from '@test/factories/users';
-import { advanceTime, FakePhone } from '@test/fake-phone';
+import { FakePhone } from '@test/fake-phone';
+import { pressText } from '@test/interactions';
 
 async function openNotifications({ user = buildStudent(), permission = 'undetermined' } = {}) {
   const phone = new FakePhone(user);
@@ -10,11 +11,6 @@ async function openNotifications({ user = buildStudent(), permission = 'undeterm
   await phone.signIn();
   await phone.openApp('menu/notifications');
   return phone;
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(0);
 }
 
 test('opening the screen does not ask for the permission', async () => {

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { CRITERIA } from '@/domain/criteria';
 import { buildReport, buildReportSection, buildWeakPoint } from '@test/factories/reports';
 import { buildMentor } from '@test/factories/users';
-import { advanceTime, FakePhone } from '@test/fake-phone';
+import { FakePhone } from '@test/fake-phone';
+import { pressText } from '@test/interactions';
 
 const ROUTE = 'GET /reports/assessment-1';
 const MISSING_ESSAY_SECTION = buildReportSection('W', {
@@ -18,11 +19,6 @@ async function openReport(overrides = {}, user = undefined) {
   await phone.openApp('reports/assessment-1');
   await screen.findByText('Band by skill');
   return phone;
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(0);
 }
 
 async function selectSpanish() {

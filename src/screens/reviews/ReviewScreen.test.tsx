@@ -10,7 +10,8 @@ import {
 } from '@test/factories/feedback';
 import { fakeAudio } from '@test/fake-audio';
 import { advanceTime } from '@test/fake-phone';
-import { openReview, pressControl, SEND_ROUTE } from '@test/review-screen';
+import { pressElementAndWait } from '@test/interactions';
+import { openReview, SEND_ROUTE } from '@test/review-screen';
 
 const RATED_DRAFT = {
   criterionBands: buildCriterionBands([6, 6, 6, 6]),
@@ -19,7 +20,7 @@ const RATED_DRAFT = {
 };
 
 async function sendReview(phone) {
-  await pressControl('button', /^Send /);
+  await pressElementAndWait('button', /^Send /);
   return phone.api.getRequests(SEND_ROUTE)[0]?.body;
 }
 
@@ -27,11 +28,11 @@ describe('rating', () => {
   test('five taps rate an answer and open the next', async () => {
     const phone = await openReview();
 
-    await pressControl('radio', 'Task Achievement, Band 6');
-    await pressControl('radio', 'Coherence and Cohesion, Band 6');
-    await pressControl('radio', 'Lexical Resource, Band 5');
-    await pressControl('radio', 'Grammatical Range and Accuracy, Band 6');
-    await pressControl('button', 'Send band 5.5 and open next');
+    await pressElementAndWait('radio', 'Task Achievement, Band 6');
+    await pressElementAndWait('radio', 'Coherence and Cohesion, Band 6');
+    await pressElementAndWait('radio', 'Lexical Resource, Band 5');
+    await pressElementAndWait('radio', 'Grammatical Range and Accuracy, Band 6');
+    await pressElementAndWait('button', 'Send band 5.5 and open next');
 
     expect(phone.api.getRequests(SEND_ROUTE)[0].body.criterionBands).toEqual(
       buildCriterionBands([6, 6, 5, 6]),
@@ -44,7 +45,7 @@ describe('rating', () => {
     const phone = await openReview({ feedback: buildFeedback({ aiRating: buildAiRating() }) });
 
     expect(screen.getByText('Bands suggested by the AI')).toBeOnTheScreen();
-    await pressControl('button', 'Send band 6.5 and open next');
+    await pressElementAndWait('button', 'Send band 6.5 and open next');
 
     expect(phone.api.getRequests(SEND_ROUTE)[0].body).toEqual({
       criterionBands: buildCriterionBands([7, 6.5, 6.5, 6.5]),
@@ -74,7 +75,7 @@ describe('rating', () => {
   test('the half toggle changes the band and its descriptor', async () => {
     const phone = await openReview({ draft: RATED_DRAFT });
 
-    await pressControl('checkbox', 'Lexical Resource, Add half a band');
+    await pressElementAndWait('checkbox', 'Lexical Resource, Add half a band');
 
     expect(screen.getByText('Enough topic words; some misused. Partly band 7.')).toBeOnTheScreen();
     expect((await sendReview(phone)).criterionBands).toContainEqual({
@@ -86,7 +87,7 @@ describe('rating', () => {
   test('band 9 has no half', async () => {
     await openReview();
 
-    await pressControl('radio', 'Lexical Resource, Band 9');
+    await pressElementAndWait('radio', 'Lexical Resource, Band 9');
 
     expect(screen.getByLabelText('Lexical Resource, Add half a band')).toBeDisabled();
   });
@@ -94,8 +95,8 @@ describe('rating', () => {
   test('other practice can be closed with reusable comments alone', async () => {
     const phone = await openReview({ requiresBands: false });
 
-    await pressControl('button', 'Fewer fillers.');
-    await pressControl('button', 'Give an example.');
+    await pressElementAndWait('button', 'Fewer fillers.');
+    await pressElementAndWait('button', 'Give an example.');
 
     expect(await sendReview(phone)).toEqual({
       criterionBands: [],
@@ -111,9 +112,9 @@ describe('rating', () => {
       return { id: 'comment-2', ...body };
     });
 
-    await pressControl('button', 'Reusable comments');
+    await pressElementAndWait('button', 'Reusable comments');
     fireEvent.changeText(screen.getByLabelText('New reusable comment'), 'Add an overview.');
-    await pressControl('button', 'Save');
+    await pressElementAndWait('button', 'Save');
 
     expect(screen.getByRole('button', { name: 'Add an overview.' })).toBeOnTheScreen();
   });
@@ -121,7 +122,7 @@ describe('rating', () => {
   test('Skip opens the next answer and sends nothing', async () => {
     const phone = await openReview({ draft: RATED_DRAFT });
 
-    await pressControl('button', 'Skip');
+    await pressElementAndWait('button', 'Skip');
 
     expect(await screen.findByText('Jiho Park · Writing')).toBeOnTheScreen();
     expect(phone.api.getRequests(SEND_ROUTE)).toEqual([]);
@@ -136,12 +137,21 @@ describe('rating', () => {
     expect(screen.getByText('You sent 1 review. Nothing else is waiting here.')).toBeOnTheScreen();
   });
 
+  test('sending a correction is confirmed', async () => {
+    const position = { number: null, waitingCount: 0, nextAttemptId: null };
+    const phone = await openReview({ review: buildRating(), position });
+
+    await sendReview(phone);
+
+    expect(screen.getByRole('heading', { name: 'Sent to Linh Tran' })).toBeOnTheScreen();
+  });
+
   test('a correction starts from the sent review and opens no other answer', async () => {
     const position = { number: null, waitingCount: 1, nextAttemptId: 'attempt-2' };
     const phone = await openReview({ review: buildRating(), position });
 
-    await pressControl('radio', 'Lexical Resource, Band 6');
-    await pressControl('button', 'Send band 6.0');
+    await pressElementAndWait('radio', 'Lexical Resource, Band 6');
+    await pressElementAndWait('button', 'Send band 6.0');
 
     expect(phone.api.getRequests(SEND_ROUTE)[0].body.comment).toBe('A clear position.');
     expect(phone.api.getRequests('GET /reviews/attempt-2')).toEqual([]);
@@ -153,11 +163,11 @@ describe('annotating', () => {
     const phone = await openReview({ draft: RATED_DRAFT });
 
     fireEvent.press(screen.getByText('good'));
-    await pressControl('button', 'End one word later');
-    await pressControl('radio', 'Lexical Resource');
+    await pressElementAndWait('button', 'End one word later');
+    await pressElementAndWait('radio', 'Lexical Resource');
     fireEvent.changeText(screen.getByLabelText('What to notice'), 'Name what kind of thing it is.');
     fireEvent.changeText(screen.getByLabelText('Better wording (optional)'), 'sensible policy');
-    await pressControl('button', 'Save note');
+    await pressElementAndWait('button', 'Save note');
 
     expect((await sendReview(phone)).annotations).toEqual([buildAnnotation()]);
   });
@@ -165,8 +175,8 @@ describe('annotating', () => {
   test('annotated words open their annotation, which can be deleted', async () => {
     const phone = await openReview({ draft: { ...RATED_DRAFT, annotations: [buildAnnotation()] } });
 
-    await pressControl('link', 'good thing');
-    await pressControl('button', 'Delete');
+    await pressElementAndWait('link', 'good thing');
+    await pressElementAndWait('button', 'Delete');
 
     expect((await sendReview(phone)).annotations).toEqual([]);
   });
@@ -183,12 +193,12 @@ describe('annotating', () => {
   test('an annotation on a recording pauses it and takes its position', async () => {
     const draft = { ...RATED_DRAFT, criterionBands: buildCriterionBands([6, 6, 6, 6], 'S') };
     const phone = await openReview({ attempt: buildRecordingAttempt(), draft });
-    await pressControl('button', 'Play');
+    await pressElementAndWait('button', 'Play');
     await advanceTime(3_000);
 
-    await pressControl('button', 'Add a note at 0:03');
+    await pressElementAndWait('button', 'Add a note at 0:03');
     fireEvent.changeText(screen.getByLabelText('What to notice'), 'Stress the second syllable.');
-    await pressControl('button', 'Save note');
+    await pressElementAndWait('button', 'Save note');
 
     expect(fakeAudio.players[0].playing).toBe(false);
     expect((await sendReview(phone)).annotations).toMatchObject([

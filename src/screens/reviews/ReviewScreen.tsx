@@ -2,16 +2,13 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { ReviewDetail, ReviewQueuePosition } from '@/api';
+import {
+  ReviewCompletion,
+  type ReviewCompletionProps,
+} from '@/components/reviews/ReviewCompletion';
 import { ReviewForm } from '@/components/reviews/ReviewForm';
 import { ReviewHeader } from '@/components/reviews/ReviewHeader';
-import {
-  EmptyState,
-  QueryBoundary,
-  Screen,
-  ScreenBody,
-  ScreenHeader,
-  Skeleton,
-} from '@/components/ui';
+import { QueryBoundary, Screen, Skeleton } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useReview } from '@/hooks/useReviews';
@@ -25,7 +22,7 @@ export function ReviewScreen({ route, navigation }: StackScreenProps<'Review'>) 
   const { attemptId, studentId } = route.params;
   const query = useReview(attemptId, studentId);
   const [sentCount, setSentCount] = useState(0);
-  const [finalAttemptId, setFinalAttemptId] = useState<string | null>(null);
+  const [completion, setCompletion] = useState<ReviewCompletionProps & { attemptId: string }>();
   const [confirmation, setConfirmation] = useState<string | null>(null);
   const openAttempt = (nextAttemptId: string) => navigation.setParams({ attemptId: nextAttemptId });
 
@@ -38,26 +35,21 @@ export function ReviewScreen({ route, navigation }: StackScreenProps<'Review'>) 
 
   function handleSent({ nextAttemptId }: ReviewQueuePosition, sentDetail: ReviewDetail): void {
     playSuccessHaptic();
-    if (sentDetail.position.number === null) return navigation.goBack();
-    setSentCount(sentCount + 1);
-    if (nextAttemptId === null) return setFinalAttemptId(attemptId);
-    setConfirmation(t('reviews.send.confirmation', { name: sentDetail.student.displayName }));
-    openAttempt(nextAttemptId);
+    const sentText = t('reviews.send.confirmation', { name: sentDetail.student.displayName });
+    if (sentDetail.position.number === null) {
+      setCompletion({ attemptId, title: sentText, message: t('reviews.send.replaced') });
+    } else if (nextAttemptId === null) {
+      const message = t('reviews.finished', { count: sentCount + 1 });
+      setCompletion({ attemptId, title: t('reviews.queue.emptyTitle'), message });
+    } else {
+      setSentCount(sentCount + 1);
+      setConfirmation(sentText);
+      openAttempt(nextAttemptId);
+    }
   }
 
-  if (finalAttemptId === attemptId) {
-    return (
-      <Screen header={<ScreenHeader title={t('common.tabs.Reviews')} />}>
-        <ScreenBody>
-          <EmptyState
-            icon="checkmark-done"
-            title={t('reviews.queue.emptyTitle')}
-            message={t('reviews.finished', { count: sentCount })}
-            action={{ label: t('common.done'), onPress: navigation.goBack }}
-          />
-        </ScreenBody>
-      </Screen>
-    );
+  if (completion?.attemptId === attemptId) {
+    return <ReviewCompletion title={completion.title} message={completion.message} />;
   }
 
   return (

@@ -5,7 +5,7 @@ import { buildQueueItem, buildQueuePage, buildReviewDetail } from '@test/factori
 import { buildMentor } from '@test/factories/users';
 import { createApiError } from '@test/fake-api';
 import { FakePhone } from '@test/fake-phone';
-import { pressControl } from '@test/review-screen';
+import { pressElementAndWait } from '@test/interactions';
 
 function setQueue(phone, reasons) {
   const items = reasons.map((reason, index) => buildQueueItem(`attempt-${index + 1}`, reason));
@@ -23,10 +23,10 @@ async function openQueue(reasons) {
 
 async function closeAllPractice() {
   fireEvent.press(screen.getAllByRole('checkbox')[0]);
-  await pressControl('button', 'Select all practice');
-  await pressControl('button', 'Close 2 with a comment');
+  await pressElementAndWait('button', 'Select all practice');
+  await pressElementAndWait('button', 'Close 2 with a comment');
   fireEvent.changeText(screen.getByLabelText('Comment'), 'Keep going.');
-  await pressControl('button', 'Send comment');
+  await pressElementAndWait('button', 'Send comment');
 }
 
 test('a row shows its reason and waiting time', async () => {
@@ -42,7 +42,7 @@ test('"Start reviewing" opens the first answer', async () => {
   const phone = await openQueue(['task', 'practice']);
   phone.api.setResponse('GET /reviews/attempt-1', buildReviewDetail());
 
-  await pressControl('button', 'Start reviewing');
+  await pressElementAndWait('button', 'Start reviewing');
 
   expect(await screen.findByText('Linh Tran · Writing')).toBeOnTheScreen();
 });
@@ -90,8 +90,8 @@ test('a sent review opens for correction', async () => {
   });
   phone.api.setResponse('GET /reviews/attempt-1', buildReviewDetail({ review }));
 
-  await pressControl('tab', 'Sent');
-  await pressControl('button', /Linh Tran/);
+  await pressElementAndWait('tab', 'Sent');
+  await pressElementAndWait('button', /Linh Tran/);
 
   expect(await screen.findByText(/^This review was sent on 7 January/)).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { buildLesson, buildMenteeSummary, buildTaskDetail } from '@test/factorie
 import { buildMentor } from '@test/factories/users';
 import { createNetworkError } from '@test/fake-api';
 import { advanceTime, FakePhone } from '@test/fake-phone';
+import { pressButton, pressElement, pressElementAndWait } from '@test/interactions';
 
 const CRITERION = 'reading_inference';
 const DRILL = { id: 'reading-bees', title: 'Urban beekeeping', band: 6 };
@@ -36,11 +37,6 @@ async function openMentorApp(path: string) {
   return phone;
 }
 
-async function pressElement(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-}
-
 function listSaveRequests(phone: FakePhone) {
   return phone.api.getRequests().filter(({ route }) => route.startsWith('PUT /tasks/'));
 }
@@ -48,8 +44,8 @@ function listSaveRequests(phone: FakePhone) {
 test('a shared weak point assigns its drill to exactly its students', async () => {
   const phone = await openMentorApp('tasks');
 
-  await pressElement('button', /Inference/);
-  await pressElement('button', 'Assign task');
+  await pressButton(/Inference/);
+  await pressButton('Assign task');
 
   expect(listSaveRequests(phone)[0].body).toEqual({
     drillId: 'reading-bees',
@@ -63,11 +59,11 @@ test("a previewed lesson goes to a class, due on the school's today", async () =
   await pressElement('radio', 'Evening');
   await pressElement('radio', 'Today');
 
-  await pressElement('button', 'Choose a lesson or drill');
+  await pressButton('Choose a lesson or drill');
   await pressElement('tab', 'Lessons');
-  await pressElement('button', 'Preview Choosing precise words');
-  await pressElement('button', 'Assign this lesson');
-  await pressElement('button', 'Assign task');
+  await pressButton('Preview Choosing precise words');
+  await pressButton('Assign this lesson');
+  await pressButton('Assign task');
 
   expect(listSaveRequests(phone)[0].body).toEqual({
     lessonId: 'lesson-1',
@@ -89,7 +85,7 @@ test('the picker searches by title', async () => {
 test('an incomplete form names what is missing and sends nothing', async () => {
   const phone = await openMentorApp('assign');
 
-  await pressElement('button', 'Assign task');
+  await pressButton('Assign task');
 
   expect(screen.getByText('Choose what to assign.')).toBeOnTheScreen();
   expect(screen.getByText('Choose at least one mentee.')).toBeOnTheScreen();
@@ -99,10 +95,10 @@ test('an incomplete form names what is missing and sends nothing', async () => {
 test('a retry after a failure sends the same task under the same id', async () => {
   const phone = await openMentorApp('assign?materialId=reading-bees');
   await pressElement('radio', 'All mentees');
-  await pressElement('button', 'Assign task');
+  await pressButton('Assign task');
   await screen.findByRole('alert');
 
-  await pressElement('button', 'Assign task');
+  await pressButton('Assign task');
 
   const [firstRequest, secondRequest] = listSaveRequests(phone);
   expect(secondRequest).toEqual(firstRequest);
@@ -111,7 +107,7 @@ test('a retry after a failure sends the same task under the same id', async () =
 test('the calendar disables a date that has ended at the school', async () => {
   await openMentorApp('assign');
 
-  await pressElement('button', /18 March 2027/);
+  await pressButton(/18 March 2027/);
 
   expect(screen.getByRole('radio', { name: 'Sunday, 14 March 2027' })).toBeDisabled();
   expect(screen.getByRole('radio', { name: 'Monday, 15 March 2027' })).toBeEnabled();
@@ -119,12 +115,12 @@ test('the calendar disables a date that has ended at the school', async () => {
 
 test("changing a class task's date does not add a student who joined the class later", async () => {
   const phone = await openMentorApp('tasks/task-1');
-  await pressElement('button', 'Change task');
+  await pressButton('Change task');
 
-  await pressElement('button', /15 March 2027/);
-  await pressElement('button', 'Next month');
+  await pressButton(/15 March 2027/);
+  await pressButton('Next month');
   await pressElement('radio', 'Friday, 2 April 2027');
-  await pressElement('button', 'Save');
+  await pressButton('Save');
 
   expect(phone.api.getRequests('PUT /tasks/task-1')[0].body).toEqual({
     lessonId: 'lesson-1',
@@ -133,12 +129,25 @@ test("changing a class task's date does not add a student who joined the class l
   });
 });
 
+test('a form that opened on a cached task does not restore its old values', async () => {
+  const phone = await openMentorApp('tasks/task-1');
+  await screen.findByText('Change task');
+  await advanceTime(20_000);
+  const changes = { dueDate: '2027-03-20', assigneeIds: ['student-1', 'student-3'] };
+  phone.api.setResponse('GET /tasks/task-1', buildTaskDetail(changes));
+
+  await pressElementAndWait('button', 'Change task');
+  await pressButton('Save');
+
+  expect(listSaveRequests(phone)[0].body).toMatchObject(changes);
+});
+
 test('a failed withdrawal shows its error in the sheet', async () => {
   const phone = await openMentorApp('tasks/task-1');
   phone.api.setResponse('DELETE /tasks/task-1', () => Promise.reject(createNetworkError()));
 
-  await pressElement('button', 'Withdraw task');
-  await pressElement('button', 'Withdraw');
+  await pressButton('Withdraw task');
+  await pressButton('Withdraw');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/We cannot reach the server/);
 });
