@@ -5,3 +5,5 @@ worker_connections = 5000
 # Open chat sockets never finish by themselves, so a restart waits this long and no longer.
 graceful_timeout = 5
 keepalive = 75
+# The socket's default path is in the home directory, where two servers of one user would share it.
+control_socket_disable = True
