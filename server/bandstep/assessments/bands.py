@@ -1,15 +1,14 @@
 """Loads the measurements and ratings that bands derive from.
 
-Each query takes the latest few rows per student and skill, however long the history is.
+Each query takes the latest few rows per skill, however long the history is.
 """
 
-from collections import defaultdict
-from collections.abc import Collection, Iterable
-from dataclasses import dataclass, field
+from collections.abc import Iterable
+from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Row, Select, Uuid, and_, bindparam, func, select, true
+from sqlalchemy import Integer, Row, Select, and_, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.sql.selectable import TableValuedAlias
 
@@ -18,7 +17,7 @@ from bandstep.attempts.models import Attempt, Rating
 from bandstep.attempts.ratings import rating_saved
 from bandstep.extensions import db
 from bandstep.schools.locking import lock_user
-from bandstep.scoring.criteria import BandSource, Skill
+from bandstep.scoring.criteria import BandSource, Criterion, Skill
 from bandstep.scoring.measurement import CriterionEstimate, SkillEstimate
 from bandstep.scoring.profile import BandProfile, RatedBands, SkillMeasurement, build_profile
 
@@ -27,27 +26,26 @@ LATEST_NUMBER = 2**31 - 1
 
 @dataclass(frozen=True)
 class BandHistory:
-    measurements: list[SkillMeasurement] = field(default_factory=list)
-    ratings: list[RatedBands] = field(default_factory=list)
+    measurements: list[SkillMeasurement]
+    ratings: list[RatedBands]
 
     def build_profile(self, assessment_number: int = LATEST_NUMBER) -> BandProfile:
         return build_profile(self.measurements, self.ratings, assessment_number)
 
 
-def load_current_profiles(student_ids: Collection[UUID]) -> dict[UUID, BandProfile]:
-    """Return the current bands of each of student_ids that has a scored assessment."""
-    histories = _load_histories(student_ids, LATEST_NUMBER, assessment_count=1)
-    return {student_id: history.build_profile() for student_id, history in histories.items()}
+def load_current_profile(student_id: UUID) -> BandProfile | None:
+    """Return the student's current bands, or None if no assessment is scored."""
+    history = _load_history(student_id, LATEST_NUMBER, assessment_count=1)
+    return history.build_profile() if history.measurements else None
 
 
 def load_band_history(last_assessment: Assessment, assessment_count: int) -> BandHistory:
     """Return what the profiles of the assessment_count assessments up to last_assessment need."""
-    student_id = last_assessment.user_id
-    return _load_histories([student_id], last_assessment.number, assessment_count)[student_id]
+    return _load_history(last_assessment.user_id, last_assessment.number, assessment_count)
 
 
-def update_overall_bands(assessment: Assessment) -> None:
-    """Store the overall band of assessment and of the later ones, to which its bands carry."""
+def update_stored_bands(assessment: Assessment) -> None:
+    """Store the bands of assessment and of the later ones, to which its bands carry."""
     lock_user(assessment.user_id)
     assessments = db.session.scalars(
         select(Assessment)
@@ -61,30 +59,34 @@ def update_overall_bands(assessment: Assessment) -> None:
     ).all()
     history = load_band_history(assessments[-1], len(assessments))
     for affected_assessment in assessments:
-        affected_assessment.overall_band = history.build_profile(affected_assessment.number).band
+        profile = history.build_profile(affected_assessment.number)
+        affected_assessment.overall_band = profile.band
+        affected_assessment.skill_bands = _serialize_bands(profile.skill_bands)
+        affected_assessment.criterion_bands = _serialize_bands(profile.criterion_bands)
 
 
 @rating_saved.connect
 def _update_rated_assessment(attempt: Attempt) -> None:
     if attempt.assessment_id:
-        update_overall_bands(db.session.get_one(Assessment, attempt.assessment_id))
+        update_stored_bands(db.session.get_one(Assessment, attempt.assessment_id))
 
 
-def _load_histories(
-    student_ids: Collection[UUID], last_number: int, assessment_count: int
-) -> dict[UUID, BandHistory]:
+def _serialize_bands(bands: dict[Skill, float] | dict[Criterion, float]) -> dict[str, float]:
+    return {key.value: band for key, band in bands.items()}
+
+
+def _load_history(student_id: UUID, last_number: int, assessment_count: int) -> BandHistory:
     parameters = {
-        "student_ids": list(student_ids),
+        "student_id": student_id,
         "last_number": last_number,
         "row_count": assessment_count,
     }
-    histories: dict[UUID, BandHistory] = defaultdict(BandHistory)
-    for row in db.session.execute(_MEASUREMENT_STATEMENT, parameters):
-        histories[row.user_id].measurements.append(_parse_measurement(row))
-    for row in db.session.execute(_RATING_STATEMENT, parameters):
-        rating = RatedBands(row.skill, row.number, row.submitted_at, row.source, row.bands)
-        histories[row.user_id].ratings.append(rating)
-    return histories
+    measurement_rows = db.session.execute(_MEASUREMENT_STATEMENT, parameters)
+    ratings = [
+        RatedBands(row.skill, row.number, row.submitted_at, row.source, row.bands)
+        for row in db.session.execute(_RATING_STATEMENT, parameters)
+    ]
+    return BandHistory([_parse_measurement(row) for row in measurement_rows], ratings)
 
 
 def _parse_measurement(row: Row[Any]) -> SkillMeasurement:
@@ -143,20 +145,18 @@ def _build_key_table(keys: Iterable[str]) -> TableValuedAlias:
 def _select_latest_rows(
     rows: Select[*tuple[Any, ...]], key_tables: list[TableValuedAlias]
 ) -> Select[Any]:
-    """Take the last :row_count of rows for each student and each combination of key_tables."""
-    student_ids = bindparam("student_ids", type_=ARRAY(Uuid))
-    students = func.unnest(student_ids).table_valued("value").render_derived()
+    """Take :student_id's last :row_count of rows for each combination of key_tables."""
     latest_rows = (
-        rows.add_columns(Assessment.user_id, Assessment.number, Assessment.submitted_at)
-        .where(Assessment.user_id == students.c.value)
+        rows.add_columns(Assessment.number, Assessment.submitted_at)
+        .where(Assessment.user_id == bindparam("student_id"))
         .where(Assessment.number <= bindparam("last_number"))
         .order_by(Assessment.number.desc())
         .limit(bindparam("row_count", type_=Integer))
-        .correlate(students, *key_tables)
+        .correlate(*key_tables)
         .lateral()
     )
-    statement = select(latest_rows).select_from(students)
-    for table in (*key_tables, latest_rows):
+    statement = select(latest_rows).select_from(key_tables[0])
+    for table in (*key_tables[1:], latest_rows):
         statement = statement.join(table, true())
     return statement
 

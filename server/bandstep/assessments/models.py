@@ -40,7 +40,7 @@ class Assessment(Base):
 
     __tablename__ = "assessments"
     __table_args__ = (
-        UniqueConstraint("user_id", "number"),
+        UniqueConstraint("user_id", "number", postgresql_include=["submitted_at", "overall_band"]),
         Index(None, "user_id", unique=True, postgresql_where=text("submitted_at IS NULL")),
     )
 
@@ -52,9 +52,11 @@ class Assessment(Base):
     skills: Mapped[list[str]] = mapped_column(JSONB)
     is_form_repeated: Mapped[bool]
     target_band: Mapped[float]
-    # The one derived value that is stored, so that lists of students and reports need no
-    # measurements. Only bands.update_overall_bands writes it.
+    # These three are derived but stored, so that a read of many students or reports needs no
+    # measurements. Only bands.update_stored_bands writes them.
     overall_band: Mapped[float | None]
+    skill_bands: Mapped[dict[str, Any] | None] = mapped_column(deferred=True)
+    criterion_bands: Mapped[dict[str, Any] | None] = mapped_column(deferred=True)
     created_at: Mapped[CreationTime]
     last_activity_at: Mapped[CreationTime]
     submitted_at: Mapped[datetime | None]

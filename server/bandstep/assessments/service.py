@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import contains_eager
 
-from bandstep.assessments.bands import load_current_profiles
+from bandstep.assessments.bands import load_band_history
 from bandstep.assessments.models import DIAGNOSTIC_NUMBER, Assessment
 from bandstep.clock import get_current_time
 from bandstep.content.format.groups import AssessmentKind
@@ -34,7 +34,7 @@ def open_assessment(student: User) -> Assessment:
     if stage.state is CycleState.PRACTISING:
         message = f"The remeasure opens at {stage.remeasure_opens_at:%Y-%m-%d %H:%M} UTC."
         raise ConflictError("remeasure_locked", message)
-    profile = load_current_profiles([student.id])[student.id]
+    profile = load_band_history(latest, assessment_count=1).build_profile()
     skills = select_remeasure_skills(profile.find_weak_points(student.target_band))
     return _create_assessment(student, latest.number + 1, skills)
 

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from bandstep.assessments.bands import load_current_profiles, update_overall_bands
+from bandstep.assessments.bands import load_current_profile, update_stored_bands
 from bandstep.assessments.group_runs import get_group
 from bandstep.assessments.locking import lock_assessment
 from bandstep.assessments.measuring import measure_section
@@ -62,7 +62,7 @@ def supply_missing_answer(
     )
     if attempt is None:
         attempt = _attach_productive_answer(assessment, group, answer, has_ai_consent)
-        update_overall_bands(assessment)
+        update_stored_bands(assessment)
     elif (attempt.text, attempt.recording_id) != (answer.text, answer.recording_id):
         raise ConflictError("answer_exists", f"Group {group_id} has a different answer already.")
     return attempt
@@ -76,7 +76,7 @@ def _reopen_section(section: SectionOverview) -> None:
 def _score_assessment(
     assessment: Assessment, sections: list[SectionOverview], ai_consent_skills: Collection[Skill]
 ) -> None:
-    current_profile = load_current_profiles([assessment.user_id]).get(assessment.user_id)
+    current_profile = load_current_profile(assessment.user_id)
     assessment.submitted_at = assessment.last_activity_at = get_current_time()
     assessment.target_band = assessment.user.target_band
     db.session.add_all(
@@ -86,7 +86,7 @@ def _score_assessment(
         if entry.group.productive_item and entry.run and entry.run.answered_count:
             has_ai_consent = entry.group.skill in ai_consent_skills
             _attach_productive_answer(assessment, entry.group, entry.run.answer, has_ai_consent)
-    update_overall_bands(assessment)
+    update_stored_bands(assessment)
 
 
 def _attach_productive_answer(

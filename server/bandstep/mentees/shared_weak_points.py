@@ -6,9 +6,9 @@ from statistics import median
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, func, select
+from sqlalchemy import Select, bindparam, exists, func, select, true
 
-from bandstep.assessments.bands import load_current_profiles
+from bandstep.assessments.models import Assessment
 from bandstep.attempts.models import Attempt
 from bandstep.content.models import Drill
 from bandstep.courses.classes import build_active_mentee_filter
@@ -17,7 +17,9 @@ from bandstep.courses.school_dates import get_school_date
 from bandstep.drills.recommendation import MAX_BAND_DISTANCE
 from bandstep.extensions import db
 from bandstep.schools.models import User
+from bandstep.scoring.bands import calculate_next_band
 from bandstep.scoring.criteria import Criterion
+from bandstep.scoring.weak_points import WeakPoint, find_weak_points
 
 MIN_STUDENT_COUNT = 2
 MAX_WEAK_POINT_COUNT = 3
@@ -26,9 +28,8 @@ MAX_WEAK_POINT_COUNT = 3
 @dataclass(frozen=True)
 class WeakStudent:
     id: UUID
-    gap: float
-    must: bool
-    band_step: float
+    weak_point: WeakPoint
+    skill_band: float
 
 
 @dataclass(frozen=True)
@@ -43,7 +44,7 @@ class SharedWeakPoint:
 
     @property
     def must_count(self) -> int:
-        return sum(student.must for student in self.students)
+        return sum(student.weak_point.must for student in self.students)
 
 
 @dataclass(frozen=True)
@@ -74,22 +75,16 @@ def find_shared_weak_points(mentor: User) -> list[SharedWeakPoint]:
 
 
 def _group_weak_students(mentor: User) -> defaultdict[Criterion, list[WeakStudent]]:
-    rows = db.session.execute(
-        select(User.id, User.target_band).where(build_active_mentee_filter(mentor))
-    )
-    target_bands = {row.id: row.target_band for row in rows}
+    rows = db.session.execute(_CURRENT_BANDS_STATEMENT.where(build_active_mentee_filter(mentor)))
     groups = defaultdict(list)
-    for student_id, profile in load_current_profiles(target_bands).items():
-        for point in profile.find_weak_points(target_bands[student_id]):
-            band_step = profile.get_band_step(point.skill)
-            groups[point.criterion].append(
-                WeakStudent(student_id, point.gap, point.must, band_step)
-            )
+    for student_id, target_band, skill_bands, criterion_bands in rows:
+        for point in find_weak_points(criterion_bands, skill_bands, target_band):
+            groups[point.criterion].append(WeakStudent(student_id, point, skill_bands[point.skill]))
     return groups
 
 
 def _get_group_weight(students: list[WeakStudent]) -> tuple[int, float]:
-    return len(students), sum(student.gap for student in students)
+    return len(students), sum(student.weak_point.gap for student in students)
 
 
 def _load_drill_candidates(
@@ -109,7 +104,7 @@ def _load_drill_candidates(
 
 def _select_drill(candidates: list[_DrillCandidate], students: list[WeakStudent]) -> Drill:
     """Prefer a drill near the median band step, then one not assigned, then the least seen."""
-    band_step = median(student.band_step for student in students)
+    band_step = median(calculate_next_band(student.skill_band) for student in students)
     student_ids = {student.id for student in students}
 
     def get_rank(candidate: _DrillCandidate) -> tuple[bool, bool, int, float]:
@@ -118,6 +113,17 @@ def _select_drill(candidates: list[_DrillCandidate], students: list[WeakStudent]
         return distance > MAX_BAND_DISTANCE, candidate.is_assigned, seen_count, distance
 
     return min(candidates, key=get_rank).drill
+
+
+def _build_current_bands_statement() -> Select[*tuple[Any, ...]]:
+    latest_bands = (
+        select(Assessment.skill_bands, Assessment.criterion_bands)
+        .where(Assessment.user_id == User.id, Assessment.submitted_at.is_not(None))
+        .order_by(Assessment.number.desc())
+        .limit(1)
+        .lateral()
+    )
+    return select(User.id, User.target_band, latest_bands).join_from(User, latest_bands, true())
 
 
 def _build_candidate_statement() -> Select[*tuple[Any, ...]]:
@@ -137,4 +143,5 @@ def _build_candidate_statement() -> Select[*tuple[Any, ...]]:
     )
 
 
+_CURRENT_BANDS_STATEMENT = _build_current_bands_statement()
 _CANDIDATE_STATEMENT = _build_candidate_statement()
