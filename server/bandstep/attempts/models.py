@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -124,6 +124,7 @@ class Attempt(Base):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", "drill_id", "created_at"),
+        Index(None, "ai_deadline_at", postgresql_where=text("ai_deadline_at IS NOT NULL")),
         UniqueConstraint("assessment_id", "skill"),
     )
 

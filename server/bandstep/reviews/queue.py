@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, case, exists, func, select, tuple_
 from sqlalchemy.orm import contains_eager, defer
 
 from bandstep.attempts.models import Attempt
@@ -64,9 +64,8 @@ def fetch_queue_page(
     load_attempt = contains_eager(ReviewQueueEntry.attempt).options(
         defer(Attempt.text), contains_eager(Attempt.user).load_only(User.display_name)
     )
-    entries = db.session.scalars(
-        statement.options(load_attempt).order_by(*_ORDER).limit(limit + 1)
-    ).all()
+    statement = statement.join(ReviewQueueEntry.attempt).options(load_attempt)
+    entries = db.session.scalars(statement.order_by(*_ORDER).limit(limit + 1)).all()
     items = [
         QueueItem(summarize_answer(entry.attempt), entry.reason, entry.queued_at)
         for entry in entries[:limit]
@@ -98,19 +97,15 @@ def count_waiting_attempts(student_filter: ColumnElement[bool]) -> Counter[UUID]
 
 def select_entries(student_filter: ColumnElement[bool]) -> Select[ReviewQueueEntry]:
     """Other practice is left out while the AI is working on it."""
+    is_with_ai = exists().where(
+        ReviewQueueEntry.reason == ReviewReason.PRACTICE,
+        Attempt.id == ReviewQueueEntry.attempt_id,
+        Attempt.ai_deadline_at > get_current_time(),
+    )
     return (
         select(ReviewQueueEntry)
-        .select_from(ReviewQueueEntry)
-        .join(ReviewQueueEntry.attempt)
-        .join(User, User.id == ReviewQueueEntry.student_id)
-        .where(
-            student_filter,
-            or_(
-                ReviewQueueEntry.reason != ReviewReason.PRACTICE,
-                Attempt.ai_deadline_at.is_(None),
-                Attempt.ai_deadline_at <= get_current_time(),
-            ),
-        )
+        .join_from(ReviewQueueEntry, User)
+        .where(student_filter, ~is_with_ai.correlate(ReviewQueueEntry))
     )
 
 

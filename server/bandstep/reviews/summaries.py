@@ -48,12 +48,16 @@ def summarize_answer(attempt: Attempt) -> AnswerSummary:
 
 def fetch_sent_reviews(mentor: User, limit: int, cursor: str | None = None) -> Page[SentReview]:
     """Return mentor's reviews for current mentees, newest first."""
+    # With a join, PostgreSQL would read every attempt of every mentee instead of one page.
+    is_of_mentee = (
+        select(build_visible_student_filter(mentor))
+        .join_from(Attempt, User)
+        .where(Attempt.id == Rating.attempt_id)
+    )
     statement = (
         select(Rating)
         .options(load_only(Rating.bands, Rating.rated_at), lazyload(Rating.rater))
-        .join(Attempt, Attempt.id == Rating.attempt_id)
-        .join(Attempt.user)
-        .where(Rating.rater_id == mentor.id, build_visible_student_filter(mentor))
+        .where(Rating.rater_id == mentor.id, is_of_mentee.scalar_subquery())
     )
     page = fetch_page(statement, Rating.rated_at, Rating.attempt_id, limit, cursor)
     attempts = db.session.scalars(
