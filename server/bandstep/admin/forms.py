@@ -1,14 +1,18 @@
 """Form parts that every area shares."""
 
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from http import HTTPStatus
 from typing import Any, TypeVar
+from uuid import UUID
 
 from flask import render_template
 from flask.typing import ResponseReturnValue
 from flask_wtf import FlaskForm
-from wtforms import SelectChoice, StringField
+from markupsafe import Markup
+from wtforms import SelectChoice, SelectField, StringField
+from wtforms.widgets import html_params
 
+from bandstep.admin.options import render_options
 from bandstep.admin.text import normalize_line
 
 ValueT = TypeVar("ValueT")
@@ -45,6 +49,27 @@ class LineField(StringField):
         if self.raw_data:
             return normalize_line(self.raw_data[0])
         return "" if self.data is None else str(self.data)
+
+
+class RecordSelectField(SelectField):
+    """An optional choice of one class or mentor. The form sets records to their ids and labels."""
+
+    def __init__(self, label: str, blank_label: str, **kwargs: Any) -> None:
+        self.blank_label = blank_label
+        self.records: Sequence[tuple[UUID, str]] = []
+        super().__init__(
+            label,
+            choices=lambda: build_choices(self.records, blank_label),
+            coerce=allow_blank(UUID),
+            widget=_render_record_select,
+            **kwargs,
+        )
+
+
+def _render_record_select(field: RecordSelectField, **attributes: Any) -> Markup:
+    options = render_options([("", field.blank_label), *field.records], field.data)
+    parameters = html_params(id=field.id, name=field.name, **attributes)
+    return Markup(f"<select {parameters}>{options}</select>")
 
 
 def build_choices(

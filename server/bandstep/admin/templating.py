@@ -9,6 +9,7 @@ from urllib.parse import urlencode
 from flask import Flask, request, url_for
 
 from bandstep.admin.guard import get_administrator
+from bandstep.admin.options import render_checkboxes, render_options
 from bandstep.admin.text import format_count, format_date
 
 _STATIC_DIRECTORY = Path(__file__).parent / "static"
@@ -18,7 +19,13 @@ def init_templating(app: Flask) -> None:
     """Register the filters and functions on app."""
     for template_filter in (format_count, format_date, format_initials, format_school_time):
         app.add_template_filter(template_filter)
-    for function in (build_query_string, build_static_url, get_administrator):
+    for function in (
+        build_query_string,
+        build_static_url,
+        get_administrator,
+        render_checkboxes,
+        render_options,
+    ):
         app.add_template_global(function)
 
 

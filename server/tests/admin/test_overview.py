@@ -1,16 +1,20 @@
+from datetime import UTC, datetime, timedelta
 from io import BytesIO
 
 import pytest
+import time_machine
 from openpyxl import load_workbook
 from sqlalchemy import update
 
-from bandstep.admin.overview.service import load_overview
+from bandstep.admin.jobs import refresh_overviews
+from bandstep.admin.overview.snapshots import load_snapshot
 from bandstep.assessments.models import Assessment
 from bandstep.extensions import db
 from dev.factories.assessments import answer_assessment
 from dev.factories.attempts import submit_essay
 from dev.factories.cycles import advance_to_cycle
 from dev.factories.schools import create_class, create_school, create_student
+from tests.admin.browser import open_console
 
 
 def create_measured_student(school, display_name, overall_bands):
@@ -24,7 +28,7 @@ def create_measured_student(school, display_name, overall_bands):
 
 
 def list_occupied_stages(school):
-    return [stage for stage, count in load_overview(school.id).count_by_stage.items() if count]
+    return [stage for stage, count in load_snapshot(school.id).count_by_stage.items() if count]
 
 
 def download_progress(console):
@@ -57,7 +61,7 @@ def test_started_remeasure_is_its_own_stage(school, student):
 def test_disabled_student_is_not_counted(school):
     submit_essay(create_student(school, is_disabled=True))
 
-    overview = load_overview(school.id)
+    overview = load_snapshot(school.id)
 
     assert (overview.student_count, overview.unpaired_count, overview.review_count) == (0, 0, 0)
 
@@ -65,22 +69,22 @@ def test_disabled_student_is_not_counted(school):
 def test_another_schools_student_is_not_counted(school):
     advance_to_cycle(create_student(create_school()))
 
-    overview = load_overview(school.id)
+    overview = load_snapshot(school.id)
 
     assert (overview.student_count, overview.review_count, overview.mean_band) == (0, 0, None)
     assert list_occupied_stages(school) == []
 
 
-def test_waiting_reviews_include_students_with_no_mentor(console, school, student):
+def test_waiting_reviews_include_students_with_no_mentor(administrator, school, student):
     submit_essay(student)
     submit_essay(create_student(school, "Yui Sato"))
 
-    assert "Waiting reviews 2 1 from students with no mentor No mentor 1" in console.read_page(
-        "/admin/"
-    )
+    text = open_console(administrator).read_page("/admin/")
+
+    assert "Waiting reviews 2 1 from students with no mentor No mentor 1" in text
 
 
-def test_class_change_averages_only_students_who_have_remeasured(console, school, student):
+def test_class_change_averages_only_students_who_have_remeasured(administrator, school, student):
     members = [
         student,
         create_measured_student(school, "Yui Sato", [5.0, 6.0, 6.5]),
@@ -89,7 +93,46 @@ def test_class_change_averages_only_students_who_have_remeasured(console, school
     ]
     create_class(school, members)
 
-    assert "Evening 4 students 2 6.5 +0.5" in console.read_page("/admin/")
+    assert "Evening 4 students 2 6.5 +0.5" in open_console(administrator).read_page("/admin/")
+
+
+def test_administrators_change_is_counted_at_once(administrator, student):
+    console = open_console(administrator)
+    assert "Students 1 With 1 mentor" in console.read_page("/admin/")
+
+    console.submit(f"/admin/accounts/{student.id}/disable")
+
+    assert "Students 0 With 1 mentor" in console.read_page("/admin/")
+
+
+@pytest.mark.parametrize(("age_seconds", "expected_count"), [(170, 0), (181, 1)])
+def test_students_work_is_counted_within_three_minutes(
+    school, student, age_seconds, expected_count
+):
+    with time_machine.travel(timedelta(), tick=False) as clock:
+        load_snapshot(school.id)
+        submit_essay(student)
+
+        clock.shift(age_seconds)
+
+        assert load_snapshot(school.id).review_count == expected_count
+
+
+def test_periodic_job_counts_students_work(school, student):
+    load_snapshot(school.id)
+    submit_essay(student)
+
+    refresh_overviews()
+
+    assert load_snapshot(school.id).review_count == 1
+
+
+def test_overview_says_when_it_was_counted_in_the_schools_time_zone(administrator, browser):
+    with time_machine.travel(datetime(2027, 3, 20, 5, 5, tzinfo=UTC), tick=False) as clock:
+        browser.sign_in(administrator)
+        clock.shift(timedelta(minutes=2))
+
+        assert "Counted 20 Mar 2027, 14:05" in browser.read_page("/admin/")
 
 
 def test_export_has_a_students_stage_and_bands(console, school):

@@ -8,7 +8,7 @@ from bandstep.admin.accounts.dates import parse_date
 from bandstep.admin.accounts.fields import TARGET_BANDS, parse_email, parse_name, parse_username
 from bandstep.admin.accounts.service import AccountDetails, find_account
 from bandstep.admin.classes.service import list_class_choices
-from bandstep.admin.forms import LineField, allow_blank, build_choices
+from bandstep.admin.forms import LineField, RecordSelectField, build_choices
 from bandstep.admin.pairings.service import list_mentor_choices
 from bandstep.schools.models import DEFAULT_TARGET_BAND, Role, User
 
@@ -26,7 +26,7 @@ class AccountForm(FlaskForm):
         description="For notifications only.",
         widget=EmailInput(),
     )
-    mentor_id = SelectField("Mentor", coerce=allow_blank(UUID))
+    mentor_id = RecordSelectField("Mentor", "No mentor")
     target_band = SelectField(
         "Target band",
         choices=build_choices((band, str(band)) for band in TARGET_BANDS),
@@ -39,10 +39,9 @@ class AccountForm(FlaskForm):
         super().__init__(obj=user)
         self._school_id = school_id
         self._user = user
-        mentors = [
+        self.mentor_id.records = [
             choice for choice in list_mentor_choices(school_id) if not user or choice[0] != user.id
         ]
-        self.mentor_id.choices = build_choices(mentors, "No mentor")
 
     def validate_username(self, field: Field) -> None:
         if field.data and find_account(self._school_id, field.data) not in (None, self._user):
@@ -61,8 +60,8 @@ class AccountForm(FlaskForm):
 
 
 class NewAccountForm(AccountForm):
-    class_id = SelectField("Class", coerce=allow_blank(UUID))
+    class_id = RecordSelectField("Class", "No class")
 
     def __init__(self, school_id: UUID) -> None:
         super().__init__(school_id)
-        self.class_id.choices = build_choices(list_class_choices(school_id), "No class")
+        self.class_id.records = list_class_choices(school_id)

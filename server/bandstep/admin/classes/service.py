@@ -23,9 +23,9 @@ def select_classes(school_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
-def list_class_choices(school_id: UUID) -> list[tuple[UUID, str]]:
+def list_class_choices(school_id: UUID) -> Sequence[tuple[UUID, str]]:
     """Return the id and name of each of the school's classes."""
-    return [(row.id, row.name) for row in db.session.execute(select_class_names(school_id))]
+    return db.session.execute(select_class_names(school_id)).all()
 
 
 def list_user_classes(user: User) -> Sequence[SchoolClass]:

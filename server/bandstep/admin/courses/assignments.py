@@ -1,7 +1,7 @@
 """Which classes take which courses."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -16,8 +16,7 @@ from bandstep.extensions import db
 from bandstep.schools.models import SchoolClass
 
 
-@dataclass(frozen=True)
-class AssignmentOption:
+class AssignmentOption(NamedTuple):
     id: UUID
     label: str
     is_assigned: bool

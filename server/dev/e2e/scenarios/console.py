@@ -4,6 +4,7 @@ from flask import current_app
 from sqlalchemy import select
 
 from bandstep.admin.administrators.models import Administrator
+from bandstep.admin.pairings.service import pair_students
 from bandstep.extensions import db
 from bandstep.schools.models import Role, SchoolClass, User
 from dev.factories.courses import assign_courses
@@ -54,8 +55,7 @@ def fill_school(school_code: str) -> None:
     students = db.session.scalars(statement.order_by(User.username)).all()
     for student, (day, abilities) in zip(students, _STUDENT_HISTORIES, strict=False):
         advance_to_cycle(student, len(abilities), day, abilities)
-    for student in students[8:11]:
-        student.mentor_id = None
+    pair_students(administrator, [student.id for student in students[8:11]], mentor=None)
     db.session.commit()
 
 

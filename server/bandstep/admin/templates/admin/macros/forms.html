@@ -29,9 +29,7 @@
 {% macro select(name, label, blank_label, choices, selected_value=none) -%}
   <select name="{{ name }}" aria-label="{{ label }}">
     <option value="">{{ blank_label }}</option>
-    {%- for value, text in choices %}
-    <option value="{{ value }}"{{ " selected" if selected_value and value|string == selected_value }}>{{ text }}</option>
-    {%- endfor %}
+    {{ render_options(choices, selected_value) }}
   </select>
 {%- endmacro %}
 
@@ -51,9 +49,5 @@
 {%- endmacro %}
 
 {% macro checklist(name, options) -%}
-  <div class="checklist">
-    {% for option in options %}
-      <label class="check"><input type="checkbox" name="{{ name }}" value="{{ option.id }}"{{ " checked" if option.is_assigned }}>{{ option.label }}</label>
-    {% endfor %}
-  </div>
+  <div class="checklist">{{ render_checkboxes(name, options) }}</div>
 {%- endmacro %}

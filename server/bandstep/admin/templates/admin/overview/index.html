@@ -8,7 +8,7 @@
 {%- endmacro %}
 
 {% block title %}Overview{% endblock %}
-{% block subtitle %}{{ get_administrator().school.name }} · School code {{ get_administrator().school.code }}{% endblock %}
+{% block subtitle %}{{ get_administrator().school.name }} · School code {{ get_administrator().school.code }} · Counted {{ overview.counted_at|format_school_time }}{% endblock %}
 {% block actions %}
   {{ ui.link_button("Export progress", url_for(".export_progress"), "download") if overview.student_count }}
 {% endblock %}

@@ -4,11 +4,11 @@
   {% call ui.hero("Next step", "Add your students", "Upload the spreadsheet that you already have. Bandstep creates the accounts, classes and pairings, and a sign-in slip for each person.") %}
     {{ ui.link_button("Import a roster", url_for("admin.roster.upload_roster"), variant="accent") }}
   {% endcall %}
-{% elif overview.has_waiting_slips %}
+{% elif has_waiting_slips %}
   {% call ui.hero("Next step", "Print the sign-in slips", "New passwords are waiting to be handed out.") %}
     {{ ui.link_button("Go to the slips", url_for("admin.batches.list_batches"), variant="accent") }}
   {% endcall %}
-{% elif not overview.has_assigned_course %}
+{% elif not has_assigned_course %}
   {% call ui.hero("Next step", "Give a class its first course", "There is a starter course for each skill, ready to assign.") %}
     {{ ui.link_button("Choose a course", url_for("admin.courses.list_courses"), variant="accent") }}
   {% endcall %}
