@@ -3,6 +3,7 @@
 import unicodedata
 from collections.abc import Callable
 from functools import cache
+from threading import BoundedSemaphore
 from typing import TypeVar
 
 from flask import current_app
@@ -14,6 +15,9 @@ MAX_PASSWORD_LENGTH = 120
 
 ResultT = TypeVar("ResultT")
 
+# One check at a time per process. Otherwise a class that signs in together occupies every core.
+_verification_semaphore = BoundedSemaphore(1)
+
 
 def hash_password(password: str) -> str:
     """Return a salted hash of password."""
@@ -24,7 +28,9 @@ def hash_password(password: str) -> str:
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Return whether password matches. With no password_hash, take as long and return False."""
     context = _get_context(current_app.config["BCRYPT_ROUNDS"])
-    return _run_in_thread_pool(lambda: context.verify(_normalize_password(password), password_hash))
+    normalized_password = _normalize_password(password)
+    with _verification_semaphore:
+        return _run_in_thread_pool(lambda: context.verify(normalized_password, password_hash))
 
 
 @cache
