@@ -29,7 +29,8 @@ class _RelayConnection(Connection):
     def configure_host(self) -> smtplib.SMTP:
         try:
             return self._open_host()
-        except OSError as error:
+        # smtplib raises UnicodeError for a login that is not ASCII.
+        except (OSError, UnicodeError) as error:
             raise MailRelayError(f"Cannot use MAIL_SERVER {self.mail.server}: {error}") from error
 
     def __exit__(self, *_exception: object) -> None:

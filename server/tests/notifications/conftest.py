@@ -56,7 +56,9 @@ def configure_mail(app, monkeypatch):
 def relay(configure_mail):
     handler = RecordingRelay()
     handler.port = find_free_port()
-    controller = Controller(handler, LOOPBACK_ADDRESS, handler.port, ready_timeout=60)
+    controller = Controller(
+        handler, LOOPBACK_ADDRESS, handler.port, ready_timeout=60, auth_require_tls=False
+    )
     controller.start()
     configure_mail(handler.port)
     yield handler

@@ -104,3 +104,14 @@ def test_relay_without_the_required_starttls_gets_no_mail(relay, configure_mail,
 
     assert relay.messages == []
     assert "Cannot use MAIL_SERVER 127.0.0.1: STARTTLS" in caplog.text
+
+
+def test_mail_is_retried_after_a_login_that_is_not_ascii(relay, configure_mail, caplog):
+    configure_mail(relay.port, MAIL_USERNAME="bandstep", MAIL_PASSWORD="contraseña")
+    send_due_mail()
+
+    configure_mail(relay.port, MAIL_USERNAME=None)
+    send_due_mail()
+
+    assert "Cannot use MAIL_SERVER 127.0.0.1: 'ascii' codec" in caplog.text
+    assert len(relay.messages) == 1
