@@ -56,6 +56,7 @@ def test_punctuation_spacing_error_gets_a_correction(list_annotations, text, quo
     "text",
     [
         "They had had enough.",
+        "The sign says I'M OPEN.",
         "Its very existence is in doubt.",
         "It cost 1,000.50 dollars, i.e. too much.",
         "Some, e.g. the U.S. and Japan, export cars, steel etc. by sea.",

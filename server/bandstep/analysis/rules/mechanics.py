@@ -47,7 +47,7 @@ MECHANICS_RULES: RuleTable = {
         ),
     ],
     RuleCode.CAPITALIZATION: [
-        Rule("i(?:'(?:m|ve|ll|d))?", str.capitalize, after=r"(?!\.e\b|\)|[\u0300-\u036f])"),
+        Rule("(?-i:i)(?:'(?:m|ve|ll|d))?", str.capitalize, after=r"(?!\.e\b|\)|[\u0300-\u036f])"),
         Rule(f"(?=(?-i:[a-z]))(?:{_PROPER_NOUN})", str.title),
     ],
 }
