@@ -1,7 +1,7 @@
 // The browser preview: the phone app with browser stand-ins for the device adapters.
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import { App } from '@/App';
 import { createServices } from '@/services/create-services';
@@ -29,5 +29,10 @@ services.preferences.subscribe(({ language }) => {
 
 // react-native-web has no openSettings, and a page cannot open the browser's settings.
 Linking.openSettings = async () => alert("Change this permission in the browser's site settings.");
+
+// react-native-web has no setColorScheme. The CSS property themes the browser's scroll bars.
+Appearance.setColorScheme = (scheme) => {
+  document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+};
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,14 +1,14 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { SystemTheme } from '@/components/ui';
 import { I18nProvider } from '@/contexts/I18nContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
-import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
+import { ThemeProvider } from '@/contexts/ThemeContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { RecoveryScreen } from '@/screens/account/RecoveryScreen';
 import type { Services } from '@/services/create-services';
@@ -25,7 +25,7 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             <ThemeProvider appearance={appearance}>
               <I18nProvider language={language}>
-                <ThemedStatusBar />
+                <SystemTheme />
                 <ErrorBoundary
                   FallbackComponent={RecoveryScreen}
                   onError={() => SplashScreen.hide()}
@@ -39,8 +39,4 @@ export function App({ services }: { services: Services }) {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
-}
-
-function ThemedStatusBar() {
-  return <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />;
 }

@@ -21,6 +21,7 @@ class FakePlayer extends FakeEmitter {
   playing = false;
   currentTime = 0;
   playbackRate = 1;
+  isRemoved = false;
   private timer;
 
   constructor(readonly source) {
@@ -50,6 +51,10 @@ class FakePlayer extends FakeEmitter {
     this.playbackRate = rate;
   }
 
+  remove() {
+    this.isRemoved = true;
+  }
+
   release() {
     clearInterval(this.timer);
     this.playing = false;
@@ -70,16 +75,23 @@ class FakePlayer extends FakeEmitter {
 
 class FakeRecorder extends FakeEmitter {
   isRecording = false;
+  uri = null;
+  private isPrepared = false;
+  private isReleased = false;
   private takeCount = 0;
   private startedAtMs = 0;
   private pausedDurationMs = 0;
 
   async prepareToRecordAsync() {
+    if (this.isPrepared) throw new Error('The recorder is already prepared.');
+    this.isPrepared = true;
     this.takeCount += 1;
+    this.uri = `file:///cache/take-${this.takeCount}.m4a`;
   }
 
   record() {
     if (!fakeAudio.mode?.allowsRecording) throw new Error('allowsRecording is not set.');
+    if (fakeAudio.isMicrophoneBusy) throw new Error('The microphone is in use.');
     this.isRecording = true;
     this.startedAtMs = Date.now();
   }
@@ -90,10 +102,16 @@ class FakeRecorder extends FakeEmitter {
     this.isRecording = false;
   }
 
+  release() {
+    this.isReleased = true;
+  }
+
   async stop() {
+    if (this.isReleased) throw new Error('The recorder has been released.');
     this.isRecording = false;
     this.pausedDurationMs = 0;
-    this.emit({ isFinished: true, url: `file:///cache/take-${this.takeCount}.m4a` });
+    this.isPrepared = false;
+    if (fakeAudio.emitsFinishEvent) this.emit({ isFinished: true, url: this.uri });
   }
 
   getStatus() {
@@ -107,6 +125,8 @@ const createInitialState = () => ({
   /** The length of every source. */
   durationSeconds: 120,
   inputDecibels: -20,
+  isMicrophoneBusy: false,
+  emitsFinishEvent: true,
   mode: null,
   players: [] as FakePlayer[],
   recorder: null as FakeRecorder,
@@ -130,6 +150,7 @@ export function useAudioRecorder() {
   const [recorder] = useState(() => new FakeRecorder());
   useEffect(() => {
     fakeAudio.recorder = recorder;
+    return () => recorder.release();
   }, [recorder]);
   return recorder;
 }
@@ -142,4 +163,4 @@ export async function getRecordingPermissionsAsync() {
   return { status: fakeAudio.permission, granted: fakeAudio.permission === 'granted' };
 }
 
-export const requestRecordingPermissionsAsync = getRecordingPermissionsAsync;
+export const requestRecordingPermissionsAsync = jest.fn(getRecordingPermissionsAsync);

@@ -9,5 +9,9 @@ export function trackConnectivity(apiUrl: string): void {
 
   // isInternetReachable is ignored: a school's network can reach its server but not the internet.
   NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // iOS does not report a change that happened while the app was in the background.
+    if (state === 'active') void NetInfo.refresh();
+  });
 }

@@ -12,8 +12,9 @@ import { isRetryableError } from './request-error';
 
 const STALE_TIME_MS = 15_000;
 const MAX_RETRY_COUNT = 2;
-// Android cannot read an AsyncStorage value above 2 MB.
 const MAX_PERSISTED_QUERY_COUNT = 50;
+// Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes.
+const MAX_PERSISTED_CHARACTER_COUNT = 650_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -74,7 +75,19 @@ function serializeRecentQueries(client: PersistedClient): string {
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
     }));
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const clientState = { mutations: [], queries: selectQueriesWithinSize(queries) };
+  return JSON.stringify({ ...client, clientState });
+}
+
+/** Skips each query that would take the total above MAX_PERSISTED_CHARACTER_COUNT. */
+function selectQueriesWithinSize(queries: object[]): object[] {
+  let remainingCharacterCount = MAX_PERSISTED_CHARACTER_COUNT;
+  return queries.filter((query) => {
+    const characterCount = JSON.stringify(query).length;
+    if (characterCount > remainingCharacterCount) return false;
+    remainingCharacterCount -= characterCount;
+    return true;
+  });
 }
 
 /** The options that every cursor-paginated infinite query shares. */

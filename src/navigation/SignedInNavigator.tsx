@@ -13,6 +13,12 @@ import type { StackParams } from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a rightward drag anywhere, such as on the seek bar, would close the screen.
+  fullScreenGestureEnabled: false,
+};
+
 export function SignedInNavigator() {
   const { role } = useUser();
   const { colors, isDark } = useTheme();
@@ -33,7 +39,7 @@ export function SignedInNavigator() {
       linking={linking}
       theme={{ ...DefaultTheme, dark: isDark, colors: navigationColors }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {listStackRoutes(role).map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />

@@ -27,6 +27,9 @@ const INITIAL_STATUS: PlaybackStatus = {
 
 /** Plays one audio source. A request to play before it has loaded takes effect when it has. */
 export class Playback {
+  /** The instance that started last. Starting another pauses it. */
+  private static activePlayback: Playback | null = null;
+
   readonly status = createStore(() => INITIAL_STATUS);
   private loadedPlayer: AudioPlayer | null = null;
   private pendingStartSeconds: number | null = null;
@@ -44,6 +47,9 @@ export class Playback {
     return () => {
       subscription.remove();
       this.loadedPlayer = null;
+      // release alone leaves Android holding the audio focus and a reference to the player.
+      player.pause();
+      player.remove();
       player.release();
       this.status.setState(INITIAL_STATUS);
     };
@@ -57,6 +63,8 @@ export class Playback {
   playFrom = (startSeconds: number): void => this.playClip({ startSeconds, endSeconds: Infinity });
 
   playClip = (clip: { startSeconds: number; endSeconds: number }): void => {
+    if (Playback.activePlayback !== this) Playback.activePlayback?.pause();
+    Playback.activePlayback = this;
     this.pendingStartSeconds = clip.startSeconds;
     this.clipEndSeconds = clip.endSeconds;
     void this.startPendingPlayback();

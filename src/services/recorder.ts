@@ -20,6 +20,7 @@ export const RECORDING_OPTIONS: RecordingOptions = {
 
 export const LEVEL_COUNT = 40;
 const POLL_INTERVAL_MS = 100;
+const FINISH_EVENT_TIMEOUT_MS = 1_000;
 const MIN_TAKE_SECONDS = 1;
 const SILENCE_DECIBELS = -55;
 
@@ -108,10 +109,12 @@ export class Recorder {
       problem: null,
     });
     try {
-      const { granted } = await requestRecordingPermissionsAsync();
+      const { granted } = await ensurePermission();
       if (granted) await this.startDevice();
       this.state.setState({ phase: granted ? 'recording' : 'idle', isPermissionDenied: !granted });
     } catch {
+      // Android refuses to prepare a recorder again until it has been stopped.
+      await Promise.allSettled([this.stopDevice(), setAudioMode('playback')]);
       this.state.setState({ phase: 'idle', problem: 'failed' });
     }
   }
@@ -123,6 +126,16 @@ export class Recorder {
     this.takeUri = waitForTakeUri(this.device);
     this.device.record();
     this.pollTimer = setInterval(() => this.pollDevice(), POLL_INTERVAL_MS);
+  }
+
+  /** Resolves with the take's URI. iOS can omit the finish event after an interruption. */
+  private async stopDevice(): Promise<string | null> {
+    await this.device.stop();
+    const { uri } = this.device;
+    const timeout = new Promise<string | null>((resolve) => {
+      setTimeout(() => resolve(uri), FINISH_EVENT_TIMEOUT_MS);
+    });
+    return Promise.race([this.takeUri, timeout]);
   }
 
   private pollDevice(): void {
@@ -146,8 +159,7 @@ export class Recorder {
     try {
       // The device resets its duration when it stops.
       const durationSeconds = this.device.getStatus().durationMillis / 1000;
-      await this.device.stop();
-      const problem = await this.processTake(await this.takeUri, durationSeconds);
+      const problem = await this.processTake(await this.stopDevice(), durationSeconds);
       this.state.setState({ phase: 'idle', problem });
     } catch {
       this.state.setState({ phase: 'idle', problem: 'failed' });
@@ -164,6 +176,12 @@ export class Recorder {
     await this.saveTake({ uri, durationSeconds });
     return this.hasDetectedSound ? this.state.getState().problem : 'silent';
   }
+}
+
+/** On Android a request can background the app even if the permission is already granted. */
+async function ensurePermission(): Promise<{ granted: boolean }> {
+  const permission = await getRecordingPermissionsAsync();
+  return permission.granted ? permission : requestRecordingPermissionsAsync();
 }
 
 /** Resolves when device has closed its file, with null if it could not write one. */

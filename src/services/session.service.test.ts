@@ -98,6 +98,28 @@ test('cached responses survive a restart', async () => {
   expect(getCachedProfile()).toEqual(buildStudent());
 });
 
+test('a response above the size limit is left out of the saved cache', async () => {
+  await cacheProfile();
+  phone.userServices.queryClient.setQueryData(['large'], 'x'.repeat(700_000));
+  await advanceTime(CACHE_WRITE_DELAY_MS);
+
+  await phone.killApp();
+  await phone.startServices();
+
+  expect(phone.userServices.queryClient.getQueryState(['large'])).toBeUndefined();
+  expect(getCachedProfile()).toEqual(phone.api.user);
+});
+
+test('unreadable tokens sign the user out', async () => {
+  jest
+    .spyOn(phone.services.tokenStorage, 'readTokens')
+    .mockRejectedValue(new Error('Could not decrypt.'));
+
+  await phone.services.session.restoreSession();
+
+  expect(getSessionState()).toEqual({ status: 'signedOut', endReason: null });
+});
+
 test('signing out deletes cached responses', async () => {
   await cacheProfile();
 

@@ -28,7 +28,8 @@ export class SessionService {
   async restoreSession(): Promise<void> {
     const { account, preferences, tokenStorage } = this.device;
     const [tokens] = await Promise.all([
-      tokenStorage.readTokens(),
+      // Android's keystore can fail to decrypt on every launch. Signing in replaces the tokens.
+      tokenStorage.readTokens().catch(() => null),
       account.loadState(),
       preferences.loadState(),
     ]);
@@ -58,7 +59,7 @@ export class SessionService {
     const controller = new AbortController();
     const { signal } = controller;
     const tokens = new TokenService(savedTokens, this.device.tokenStorage, signal, (reason) => {
-      void this.endSession(reason);
+      this.endSession(reason).catch(console.warn);
     });
     this.session = { tokens, controller };
 

@@ -37,7 +37,8 @@ export function SeekBar({ playback, durationSeconds, tone }: SeekBarProps) {
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" has no iOS trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={t('player.audio.position')}
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationSeconds)}
@@ -56,6 +57,8 @@ export function SeekBar({ playback, durationSeconds, tone }: SeekBarProps) {
       onResponderGrant={(event) => {
         trackRef.current.pageX = event.nativeEvent.pageX - event.nativeEvent.locationX;
         setDraggedSeconds(getTouchSeconds(event));
+        // true keeps an Android scroll view from taking over the drag.
+        return true;
       }}
       onResponderMove={(event) => setDraggedSeconds(getTouchSeconds(event))}
       onResponderRelease={(event) => {

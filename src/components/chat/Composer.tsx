@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ChatChannel } from '@/api';
@@ -43,10 +43,7 @@ export function Composer({ channel, onSend }: { channel: ChatChannel; onSend: ()
     playSubmitHaptic();
     onSend();
   };
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  };
+  const openSheet = () => setIsSheetOpen(true);
 
   return (
     <ScreenFooter>

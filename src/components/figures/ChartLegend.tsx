@@ -31,7 +31,9 @@ export function ChartLegend({ chart, kind }: { chart: Chart; kind: 'area' | 'lin
       {chart.series.map(({ name }, index) => (
         <View key={name} style={tw`flex-row items-center gap-1.5`}>
           <Swatch index={index} />
-          <AppText variant="caption">{name}</AppText>
+          <AppText variant="caption" style={tw`shrink`}>
+            {name}
+          </AppText>
         </View>
       ))}
     </View>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui';
+import { AlertText } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -58,9 +58,10 @@ export function MultipleChoiceField({ item, values, onChange }: AnswerFieldProps
             onPress={() => toggleLetter(option.letter)}
           />
           {option.letter === refusedLetter && (
-            <AppText role="alert" variant="caption" color="warning">
-              {t('player.selectionFull', { total: item.answerCount })}
-            </AppText>
+            <AlertText
+              color="warning"
+              message={t('player.selectionFull', { total: item.answerCount })}
+            />
           )}
         </View>
       ))}

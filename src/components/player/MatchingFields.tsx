@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Icon, Sheet, Touchable } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
@@ -55,10 +55,7 @@ export function OptionSelectField({ item, values, onChange }: AnswerFieldProps) 
   const buttonProps = {
     'aria-label': `${title}: ${selectedOption?.text ?? placeholder}`,
     'aria-expanded': isOpen,
-    onPress() {
-      Keyboard.dismiss();
-      setIsOpen(true);
-    },
+    onPress: () => setIsOpen(true),
   };
 
   return (

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { setAppState } from '@test/app-state';
-import { pressButton, recordTake } from '@test/assessment-phone';
 import { buildSpeakingGroup } from '@test/factories/content';
-import { fakeAudio } from '@test/fake-audio';
+import { fakeAudio, requestRecordingPermissionsAsync } from '@test/fake-audio';
 import { advanceTime } from '@test/fake-phone';
+import { pressButton, recordTake } from '@test/interactions';
 import { countRenders } from '@test/render-counts';
 import { renderPlayer } from '@test/render-player';
 
@@ -108,6 +108,41 @@ test.each([
 
   expect(getLatestDraft().recording.durationSeconds).toBe(9);
   expect(screen.getByText(/We kept what you had said/)).toBeOnTheScreen();
+});
+
+test('an interrupted take is saved without a finish event', async () => {
+  fakeAudio.emitsFinishEvent = false;
+  const { phone } = await renderWhileRecording(9_000);
+
+  fakeAudio.recorder.pause();
+  await advanceTime(2_000);
+
+  expect(listFileContents(phone)).toEqual(['file:///cache/take-1.m4a']);
+});
+
+test('a take can be recorded after a failed start', async () => {
+  fakeAudio.isMicrophoneBusy = true;
+  const { getLatestDraft } = await renderWhileRecording(0);
+  fakeAudio.isMicrophoneBusy = false;
+
+  await recordTake(5_000);
+
+  expect(getLatestDraft().recording.durationSeconds).toBe(5);
+});
+
+test('a granted permission is not requested again', async () => {
+  await renderWhileRecording(1_000);
+
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('leaving removes the native player', async () => {
+  await renderPlayer(buildSpeakingGroup());
+  await recordTake(5_000);
+
+  await pressButton('Close');
+
+  expect(fakeAudio.players[0].isRemoved).toBe(true);
 });
 
 test('leaving during a take saves it first', async () => {

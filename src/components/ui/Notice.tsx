@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -31,19 +31,16 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { tw } = useTheme();
-  const isError = tone === 'danger';
-
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
-  }, [isError, message]);
 
   return (
     <View style={tw`flex-row items-start gap-2.5 rounded-xl p-3 bg-${tone}Tint`}>
       <Icon name={icon} size={18} color={tone} />
       <View style={[tw`flex-1`, action && tw`-mb-2`]}>
-        <AppText role={isError ? 'alert' : undefined} variant="caption">
-          {message}
-        </AppText>
+        {tone === 'danger' ? (
+          <AlertText message={message} />
+        ) : (
+          <AppText variant="caption">{message}</AppText>
+        )}
         {action && <TextButton {...action} color={tone === 'muted' ? 'text' : tone} />}
       </View>
     </View>

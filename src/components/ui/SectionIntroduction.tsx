@@ -1,5 +1,6 @@
-import { AppText } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
 
 /** A line of explanation directly under a SectionHeader. */
 export function SectionIntroduction({ text }: { text: string }) {

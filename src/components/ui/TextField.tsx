@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { FONTS, TEXT_VARIANTS } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -87,11 +88,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <AlertText color="danger" message={error} /> : null}
     </View>
   );
 }
