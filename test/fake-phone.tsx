@@ -36,7 +36,7 @@ export class FakePhone {
     return this.services.session.store.getState().userServices;
   }
 
-  /** Builds the services from what is stored, as a launch does, and draws nothing. */
+  /** Builds the services from what is stored, as a launch does, and renders nothing. */
   async startServices() {
     runningPhones.add(this);
     this.services = createServices({
@@ -62,7 +62,7 @@ export class FakePhone {
     });
   }
 
-  /** Draws the app at a deep link's path. */
+  /** Renders the app at a deep link's path. */
   async openApp(path = '') {
     if (!runningPhones.has(this)) await this.startServices();
     jest.mocked(Linking.getInitialURL).mockResolvedValue(`bandstep://${path}`);

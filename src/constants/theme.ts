@@ -5,6 +5,7 @@ const SHARED_COLORS = {
   onHero: '#FFFFFF',
   heroTrack: 'rgba(255, 255, 255, 0.22)',
   heroPill: 'rgba(0, 0, 0, 0.26)',
+  heroShadow: 'rgba(20, 83, 45, 0.16)',
   shadow: 'rgba(0, 0, 0, 0.18)',
   accent: '#FACC15',
   onAccent: '#143615',

@@ -1,5 +1,7 @@
 import type { ChatMessage } from '@/api';
 
+import { truncateText } from './truncation';
+
 export const MAX_MESSAGE_LENGTH = 4_000;
 const MAX_QUOTE_LENGTH = 1_000;
 
@@ -17,9 +19,7 @@ export function isSendable({ text, report }: MessageContent): boolean {
 }
 
 export function truncateQuote(text: string): string {
-  const characters = [...text];
-  if (characters.length <= MAX_QUOTE_LENGTH) return text;
-  return `${characters.slice(0, MAX_QUOTE_LENGTH - 1).join('')}…`;
+  return truncateText(text, MAX_QUOTE_LENGTH);
 }
 
 /** Returns one channel's messages once each, newest first. A message in updates wins. */

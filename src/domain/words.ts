@@ -1,5 +1,5 @@
-export const MAX_ESSAY_WORD_COUNT = 2_000;
-export const MAX_ESSAY_CHARACTER_COUNT = 20_000;
+const MAX_ESSAY_WORD_COUNT = 2_000;
+const MAX_ESSAY_CHARACTER_COUNT = 20_000;
 
 const SEPARATOR_PATTERN = /[\s—…]+/;
 const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;

@@ -6,13 +6,9 @@ import { isQueryStalled } from '@/lib/query-fallback';
 
 import { useDownloadedDrills, useOutdatedDrills } from './useDownloads';
 
-export function useDrillCatalogue() {
-  return useQuery(listDrillsOptions());
-}
-
 /** Falls back to the downloaded drills when the catalogue is neither cached nor reachable. */
-export function useAvailableCatalogue() {
-  const query = useDrillCatalogue();
+export function useDrillCatalogue() {
+  const query = useQuery(listDrillsOptions());
   const downloadedDrills = useDownloadedDrills();
   const needsFallback = !query.data && isQueryStalled(query) && downloadedDrills.length > 0;
   return { ...query, data: needsFallback ? buildOfflineCatalogue(downloadedDrills) : query.data };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { ReviewQueueItem } from '@/api';
+import { toggleValue } from '@/domain/arrays';
 import { REVIEW_LIMITS } from '@/domain/review-content';
 
 export type PracticeSelection = ReturnType<typeof usePracticeSelection>;
@@ -18,11 +19,6 @@ export function usePracticeSelection(items: ReviewQueueItem[]) {
     selectableIds,
     selectedIds,
     selectIds,
-    toggleId: (id: string) =>
-      selectIds(
-        selectedIds.includes(id)
-          ? selectedIds.filter((other) => other !== id)
-          : [...selectedIds, id],
-      ),
+    toggleId: (id: string) => selectIds(toggleValue(selectedIds, id)),
   };
 }

@@ -23,13 +23,9 @@ export function getErrorCode(error: unknown): string {
   return parseErrorBody(error.response.data)?.code ?? 'server_error';
 }
 
-export function getErrorStatus(error: unknown): number | undefined {
-  return isAxiosError(error) ? error.response?.status : undefined;
-}
-
 /** Returns whether the same request can succeed later: no response, 408, 429 or 5xx. */
 export function isRetryableError(error: unknown): boolean {
-  const status = getErrorStatus(error);
+  const status = isAxiosError(error) ? error.response?.status : undefined;
   return status === undefined || status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status);
 }
 

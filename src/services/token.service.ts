@@ -41,7 +41,7 @@ export class TokenService implements RequestAuthorizer {
   }
 
   /** Replaces rejectedToken, unless that has happened. Concurrent callers share one request. */
-  async refreshAccessToken(rejectedToken: string): Promise<void> {
+  private async refreshAccessToken(rejectedToken: string): Promise<void> {
     if (rejectedToken !== this.getAccessToken()) return;
     this.pendingRefresh ??= this.runInSession(() => this.fetchTokens()).finally(() => {
       this.pendingRefresh = null;

@@ -21,7 +21,7 @@ export const assessmentAnswersDefinition: StoreDefinition<AssessmentAnswersState
 };
 
 /** Returns whether the phone holds an assessment answer that the server lacks. */
-export function hasUnsentAssessmentAnswers(state: AssessmentAnswersState): boolean {
+export function selectHasUnsentAnswers(state: AssessmentAnswersState): boolean {
   return (
     Object.values(state.runs).some((run) => run.unsentAnswer !== null) ||
     Object.values(state.missingAnswerDrafts).some(({ text, recording }) => text || recording)

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { LevelMeter } from '@/components/audio/LevelMeter';
 import { PlayButton } from '@/components/audio/PlayButton';
 import { RecorderNotice } from '@/components/audio/RecorderNotice';
-import { AppText, Card, Notice, TextButton } from '@/components/ui';
+import { Card, Notice, RowText, TextButton } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePlayback } from '@/hooks/usePlayback';
@@ -37,12 +37,10 @@ export function MicrophoneCheck() {
           label={t(isIdle ? 'assessment.microphoneCheck.title' : 'player.recorder.stop')}
           onPress={isIdle ? recorder.startTake : recorder.stopTake}
         />
-        <View style={tw`flex-1 gap-0.5`}>
-          <AppText variant="bodyStrong">{t('assessment.microphoneCheck.title')}</AppText>
-          <AppText variant="caption" color="muted">
-            {t('assessment.microphoneCheck.message')}
-          </AppText>
-        </View>
+        <RowText
+          title={t('assessment.microphoneCheck.title')}
+          subtitle={t('assessment.microphoneCheck.message')}
+        />
       </View>
       {!isIdle && <LevelMeter recorder={recorder} height={36} />}
       <RecorderNotice recorder={recorder} />

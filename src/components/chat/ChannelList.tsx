@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { ChatChannel } from '@/api';
-import { CardListItem, EmptyState, useScrollProps } from '@/components/ui';
-import { SearchField } from '@/components/ui/SearchField';
+import { CardListItem, EmptyState, SearchField, useScrollProps } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUser } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';

@@ -12,7 +12,7 @@ import { MessageRow } from './MessageRow';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { TypingBubble } from './TypingBubble';
 
-// Within this offset of the latest message, the list follows new messages. Beyond it, it stays put.
+// Within this offset of the latest message, a new message scrolls the list.
 const MAX_FOLLOWING_OFFSET = 120;
 
 interface MessageListProps {

@@ -4,6 +4,7 @@ import { AppText, Icon, TextButton } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { joinCaption } from '@/domain/captions';
 import type { MessageStatus, ThreadRow } from '@/domain/thread-rows';
 import { findErrorKey } from '@/lib/i18n';
 
@@ -21,15 +22,15 @@ interface MessageStatusLineProps {
 export function MessageStatusLine({ status, createdAt }: MessageStatusLineProps) {
   const { t, formatDate } = useI18n();
   const { tw } = useTheme();
-  const parts = [
+  const caption = joinCaption(
     status !== 'sending' && formatDate(createdAt, 'time'),
     status !== 'received' && t(`chat.statuses.${status}`),
-  ];
+  );
 
   return (
     <View style={tw`mb-1.5 flex-row items-center gap-1 px-1`}>
       <AppText variant="caption" color="muted">
-        {parts.filter(Boolean).join(' · ')}
+        {caption}
       </AppText>
       {status !== 'received' && <Icon size={16} {...STATUS_ICONS[status]} />}
     </View>

@@ -4,8 +4,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
 import type { I18n } from '@/contexts/I18nContext';
-
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK } from '@/domain/calendar-dates';
 
 /** Returns a day separator's text: "Today", "Yesterday", "Monday" or "6 January". */
 export function formatDayLabel(date: string, { t, formatDate }: I18n): string {

@@ -4,6 +4,7 @@ import type { AttemptSummary } from '@/api';
 import { AppText, ListRow, SkillTile } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { formatBand } from '@/domain/bands';
+import { joinCaption } from '@/domain/captions';
 
 import { formatResult } from './result-label';
 
@@ -12,13 +13,11 @@ export function AttemptRow({ attempt }: { attempt: AttemptSummary }) {
   const { t, formatDate } = useI18n();
   const navigation = useNavigation();
   const mark = formatMark(attempt);
-  const subtitle = [
+  const subtitle = joinCaption(
     formatDate(attempt.createdAt, 'short'),
     t(`drills.attemptKinds.${attempt.kind}`),
     attempt.status !== 'done' && t('drills.awaitingFeedback'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <ListRow

@@ -1,6 +1,7 @@
 import type { DrillSummary } from '@/api';
 import { ListRow, type ListRowProps, SkillTile } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
+import { joinCaption } from '@/domain/captions';
 
 import { formatResult } from './result-label';
 
@@ -21,7 +22,7 @@ export function DrillRow({ drill, statusLabel, ...rowProps }: DrillRowProps) {
     <ListRow
       leading={<SkillTile skill={drill.skill} />}
       title={drill.title}
-      subtitle={[taskType, level, duration, status].filter(Boolean).join(' · ')}
+      subtitle={joinCaption(taskType, level, duration, status)}
       {...rowProps}
     />
   );

@@ -2,6 +2,7 @@ import type { TranscriptLine } from '@/api';
 import { AppText, Card, Touchable } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { joinCaption } from '@/domain/captions';
 import { formatDuration } from '@/domain/duration';
 import { type Playback, usePlaybackStatus } from '@/hooks/usePlayback';
 
@@ -29,7 +30,7 @@ export function TranscriptCard({ lines, playback }: TranscriptCardProps) {
           style={[tw`gap-0.5 rounded-xl p-2`, line === currentLine && tw`bg-listeningTint`]}
         >
           <AppText variant="captionStrong" color="listening">
-            {`${formatDuration(line.clip.startSeconds)} · ${line.speaker}`}
+            {joinCaption(formatDuration(line.clip.startSeconds), line.speaker)}
           </AppText>
           <AppText>{line.text}</AppText>
         </Touchable>

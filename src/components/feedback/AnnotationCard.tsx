@@ -7,6 +7,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { useUser } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { TextAnnotation } from '@/domain/annotations';
+import { joinCaption } from '@/domain/captions';
 import { CRITERIA } from '@/domain/criteria';
 
 interface AnnotationCardProps {
@@ -37,7 +38,7 @@ export function AnnotationCard({
       {leading}
       <View style={tw`flex-1 gap-1`}>
         <AppText variant="captionStrong" color={tone}>
-          {`${CRITERIA[criterion].name} · ${t(`feedback.sources.${source}`)}`}
+          {joinCaption(CRITERIA[criterion].name, t(`feedback.sources.${source}`))}
         </AppText>
         <Correction quote={quote} suggestion={suggestion} />
         {comment ? <AppText>{comment}</AppText> : null}

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Badge, Card } from '@/components/ui';
-import { StepRail } from '@/components/ui/StepRail';
+import { AppText, Badge, Card, StepRail } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatBand } from '@/domain/bands';

@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-
 import type { Course } from '@/api';
-import { AppText, HeroCard, ProgressBar } from '@/components/ui';
+import { ProgressHeroCard } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { joinCaption } from '@/domain/captions';
 import { countDoneLessons, listRemainingLessons } from '@/domain/courses';
@@ -16,22 +14,14 @@ export function CourseHero({ course }: { course: Course }) {
   );
 
   return (
-    <HeroCard>
-      <View>
-        <AppText variant="caption" color="onHero">
-          {course.className}
-        </AppText>
-        <AppText role="heading" variant="title" color="onHero">
-          {course.title}
-        </AppText>
-      </View>
-      <ProgressBar progress={done / total} color="accent" trackColor="heroTrack" />
-      <AppText variant="caption" color="onHero">
-        {joinCaption(
-          t('learning.course.progress', { done, total }),
-          done < total && t('learning.course.minutesLeft', { count: remainingMinutes }),
-        )}
-      </AppText>
-    </HeroCard>
+    <ProgressHeroCard
+      overline={course.className}
+      title={course.title}
+      progress={done / total}
+      caption={joinCaption(
+        t('learning.course.progress', { done, total }),
+        done < total && t('learning.course.minutesLeft', { count: remainingMinutes }),
+      )}
+    />
   );
 }

@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import type { Mentee } from '@/api';
 import { BandPicker } from '@/components/reviews/BandPicker';
-import { Button, CardList, ErrorNotice, IconTile, ListRow, Sheet } from '@/components/ui';
-import { Calendar } from '@/components/ui/Calendar';
+import { Button, Calendar, CardList, ErrorNotice, IconTile, ListRow, Sheet } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { formatBand } from '@/domain/bands';
 import { useUpdateMentee } from '@/hooks/useMentees';

@@ -2,8 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { SectionList, View } from 'react-native';
 
 import type { MenteeSummary } from '@/api';
-import { CardListItem, EmptyState, SectionHeader, useScrollProps } from '@/components/ui';
-import { SearchField } from '@/components/ui/SearchField';
+import {
+  CardListItem,
+  EmptyState,
+  SearchField,
+  SectionHeader,
+  useScrollProps,
+} from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { matchesName } from '@/domain/names';

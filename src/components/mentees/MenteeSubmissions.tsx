@@ -1,7 +1,6 @@
 import type { ReviewQueuePage } from '@/api';
 import { ReviewQueueRow } from '@/components/reviews/ReviewQueueRow';
-import { Badge, SectionHeader } from '@/components/ui';
-import { ExpandableCardList } from '@/components/ui/ExpandableCardList';
+import { Badge, ExpandableCardList, SectionHeader } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 
 interface MenteeSubmissionsProps {

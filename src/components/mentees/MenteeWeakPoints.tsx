@@ -1,7 +1,6 @@
 import type { MenteeWeakPoint } from '@/api';
 import { MustBadge } from '@/components/report/MustBadge';
-import { ListRow, Notice, SkillTile } from '@/components/ui';
-import { ExpandableCardList } from '@/components/ui/ExpandableCardList';
+import { ExpandableCardList, ListRow, Notice, SkillTile } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { formatBand } from '@/domain/bands';
 import { joinCaption } from '@/domain/captions';

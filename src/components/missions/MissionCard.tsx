@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { MissionSummary } from '@/api';
-import { AppText, Card, Icon, IconTile, ProgressBar } from '@/components/ui';
+import { Card, Icon, IconTile, ProgressBar, RowText } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -22,12 +22,10 @@ export function MissionCard({ mission, tone = 'primary' }: MissionCardProps) {
     <Card onPress={() => navigation.navigate('Mission', { missionId: mission.id })}>
       <View style={tw`flex-row items-center gap-3`}>
         <IconTile icon={mission.nextDrillId ? 'flag' : 'trophy'} tone={tone} />
-        <View style={tw`flex-1 gap-0.5`}>
-          <AppText variant="bodyStrong">{formatMissionTitle(t, mission)}</AppText>
-          <AppText variant="caption" color="muted">
-            {formatMissionProgress(t, mission)}
-          </AppText>
-        </View>
+        <RowText
+          title={formatMissionTitle(t, mission)}
+          subtitle={formatMissionProgress(t, mission)}
+        />
         <Icon name="chevron-forward" color="muted" />
       </View>
       <ProgressBar color={tone} progress={mission.completedCount / mission.drillIds.length} />

@@ -1,9 +1,8 @@
-import { View } from 'react-native';
-
 import type { Mission } from '@/api';
-import { AppText, HeroCard, ProgressBar } from '@/components/ui';
+import { ProgressHeroCard } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { formatBand } from '@/domain/bands';
+import { joinCaption } from '@/domain/captions';
 
 import { formatMissionProgress } from './mission-title';
 
@@ -15,23 +14,11 @@ export function MissionHero({ mission }: { mission: Mission }) {
     : t('missions.complete.title');
 
   return (
-    <HeroCard>
-      <View>
-        <AppText variant="caption" color="onHero">
-          {t('missions.bandStep')}
-        </AppText>
-        <AppText role="heading" variant="title" color="onHero">
-          {`${t(`common.skills.${mission.skill}`)} ${bandStep}`}
-        </AppText>
-      </View>
-      <ProgressBar
-        color="accent"
-        trackColor="heroTrack"
-        progress={mission.completedCount / mission.drills.length}
-      />
-      <AppText variant="caption" color="onHero">
-        {`${formatMissionProgress(t, mission)} · ${remainder}`}
-      </AppText>
-    </HeroCard>
+    <ProgressHeroCard
+      overline={t('missions.bandStep')}
+      title={`${t(`common.skills.${mission.skill}`)} ${bandStep}`}
+      progress={mission.completedCount / mission.drills.length}
+      caption={joinCaption(formatMissionProgress(t, mission), remainder)}
+    />
   );
 }

@@ -1,5 +1,12 @@
-import { CardList, ErrorNotice, IconTile, Notice, SectionHeader, SwitchRow } from '@/components/ui';
-import { SectionIntroduction } from '@/components/ui/SectionIntroduction';
+import {
+  CardList,
+  ErrorNotice,
+  IconTile,
+  Notice,
+  SectionHeader,
+  SectionIntroduction,
+  SwitchRow,
+} from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUser } from '@/contexts/ServicesContext';
 import { useSetMailEnabled } from '@/hooks/useNotificationSettings';

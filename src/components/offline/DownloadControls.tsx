@@ -7,6 +7,7 @@ import { CardList, Icon, ListRow, Touchable } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { joinCaption } from '@/domain/captions';
 import { type DownloadStatus, formatByteSize, sumByteSizes } from '@/domain/downloads';
 import { useDownloadState } from '@/hooks/useDownloads';
 
@@ -52,7 +53,7 @@ export function DownloadAllCard({ drills }: { drills: DrillSummary[] }) {
       <CardList>
         <ListRow
           title={t(`offline.download.statuses.${state.status}`, { percent })}
-          subtitle={`${t(`offline.download.actions.${state.status}`)} · ${sizeLabel}`}
+          subtitle={joinCaption(t(`offline.download.actions.${state.status}`), sizeLabel)}
           trailing={<DownloadIcon {...state} />}
           onPress={onPress}
         />

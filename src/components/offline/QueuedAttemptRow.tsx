@@ -1,5 +1,6 @@
 import { ListRow, type ListRowProps, SkillTile } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
+import { joinCaption } from '@/domain/captions';
 import type { QueuedAttempt } from '@/store/upload-queue.store';
 
 interface QueuedAttemptRowProps extends Pick<ListRowProps, 'trailing' | 'accessory'> {
@@ -14,7 +15,7 @@ export function QueuedAttemptRow({ attempt, ...rowProps }: QueuedAttemptRowProps
     <ListRow
       leading={<SkillTile skill={target.group.skill} />}
       title={target.group.title}
-      subtitle={`${t(`drills.attemptKinds.${target.kind}`)} · ${time}`}
+      subtitle={joinCaption(t(`drills.attemptKinds.${target.kind}`), time)}
       {...rowProps}
     />
   );

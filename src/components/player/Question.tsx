@@ -5,6 +5,7 @@ import type { Item } from '@/api';
 import { AppText, TextField } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { joinCaption } from '@/domain/captions';
 import { hasLetterOptions, isLabellingItem } from '@/domain/items';
 import type { Translate } from '@/lib/i18n';
 import type { PlayerStore } from '@/store/player.store';
@@ -28,7 +29,7 @@ export function Question({ item, store }: { item: Item; store: PlayerStore }) {
     <View style={tw`gap-2.5`}>
       <View style={tw`gap-0.5`}>
         <AppText variant="caption" color="muted">
-          {`${t('player.question', { number: item.number })} · ${describeInstruction(t, item)}`}
+          {joinCaption(t('player.question', { number: item.number }), describeInstruction(t, item))}
         </AppText>
         <AppText variant="passage">{item.prompt.replaceAll('___', '_______')}</AppText>
       </View>

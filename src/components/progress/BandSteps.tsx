@@ -1,6 +1,12 @@
 import type { BandStep } from '@/api';
-import { Badge, CardList, ListRow, SectionHeader, SkillTile } from '@/components/ui';
-import { SectionIntroduction } from '@/components/ui/SectionIntroduction';
+import {
+  Badge,
+  CardList,
+  ListRow,
+  SectionHeader,
+  SectionIntroduction,
+  SkillTile,
+} from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { groupStepsBySkill } from '@/domain/band-steps';
 import { formatBand } from '@/domain/bands';

@@ -2,10 +2,11 @@ import { Chip, ChipRow, TextField } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { appendComment, REVIEW_LIMITS } from '@/domain/review-content';
+import { truncateText } from '@/domain/truncation';
 import { useReusableComments } from '@/hooks/useReusableComments';
 
 const DEFAULT_COMMENT_KEYS = ['example', 'tenses', 'precision', 'praise'] as const;
-const MAX_CHIP_LENGTH = 36;
+const MAX_CHIP_LENGTH = 37;
 
 interface CommentFieldProps {
   comment: string;
@@ -27,7 +28,7 @@ export function CommentField({ comment, onChange, onFocusChange }: CommentFieldP
           <Chip
             key={text}
             icon="add"
-            label={truncateText(text)}
+            label={truncateText(text.replace(/\s+/g, ' '), MAX_CHIP_LENGTH)}
             onPress={() => onChange(appendComment(comment, text))}
           />
         ))}
@@ -46,10 +47,4 @@ export function CommentField({ comment, onChange, onFocusChange }: CommentFieldP
       />
     </>
   );
-}
-
-function truncateText(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const suffix = characters.length > MAX_CHIP_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_CHIP_LENGTH).join('') + suffix;
 }

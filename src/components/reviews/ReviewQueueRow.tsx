@@ -6,6 +6,7 @@ import type { ReviewQueueItem } from '@/api';
 import { AppText, Icon, SkillTile, Touchable } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { joinCaption } from '@/domain/captions';
 
 import { ReasonBadge } from './ReasonBadge';
 import { formatWaitingTime } from './waiting-time-label';
@@ -35,7 +36,7 @@ export function ReviewQueueRow({ item, studentId, accessory }: ReviewQueueRowPro
         <View style={tw`flex-1 gap-0.5`}>
           <AppText variant="bodyStrong">{studentId ? title : student.displayName}</AppText>
           <AppText variant="caption" color="muted">
-            {studentId ? skillName : `${skillName} · ${title}`}
+            {studentId ? skillName : joinCaption(skillName, title)}
           </AppText>
           <View style={tw`mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
             <ReasonBadge reason={item.reason} />

@@ -4,6 +4,7 @@ import type { SentReview } from '@/api';
 import { AppText, Badge, EmptyState, ListRow, PagedList, SkillTile } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { formatBand } from '@/domain/bands';
+import { joinCaption } from '@/domain/captions';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useSentReviews } from '@/hooks/useReviews';
 
@@ -42,7 +43,7 @@ function SentReviewRow({ review: { answer, band, ratedAt } }: { review: SentRevi
     <ListRow
       leading={<SkillTile skill={answer.skill} />}
       title={answer.student.displayName}
-      subtitle={`${formatDate(ratedAt, 'short')} · ${answer.title}`}
+      subtitle={joinCaption(formatDate(ratedAt, 'short'), answer.title)}
       trailing={
         band === null ? (
           <Badge tone="muted" label={t('reviews.comment.label')} />

@@ -13,6 +13,7 @@ import {
   Sheet,
 } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
+import { toggleValue } from '@/domain/arrays';
 import type { AssigneeSelection } from '@/domain/task-input';
 
 const MAX_NAME_COUNT = 4;
@@ -32,10 +33,7 @@ export function AssigneeField({ mentees, classes, value, onChange }: AssigneeFie
     first.searchName < second.searchName ? -1 : 1,
   );
   const selectStudents = (ids: string[]) => onChange({ classId: null, studentIds: ids });
-  const toggleStudent = (id: string) =>
-    selectStudents(
-      studentIds.includes(id) ? studentIds.filter((other) => other !== id) : [...studentIds, id],
-    );
+  const toggleStudent = (id: string) => selectStudents(toggleValue(studentIds, id));
   const closeSheet = () => setIsSheetOpen(false);
 
   return (

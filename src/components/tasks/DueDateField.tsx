@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { CardList, Chip, ChipRow, IconTile, ListRow, Sheet } from '@/components/ui';
-import { Calendar } from '@/components/ui/Calendar';
+import { Calendar, CardList, Chip, ChipRow, IconTile, ListRow, Sheet } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { addCalendarDays, type CalendarDate } from '@/domain/calendar-dates';
 import { useSchoolToday } from '@/hooks/useSchoolDates';

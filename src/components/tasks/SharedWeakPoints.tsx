@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 
 import type { SharedWeakPoint } from '@/api';
-import { AppText, Card, Icon, SectionHeader, SkillTile } from '@/components/ui';
+import { AppText, Card, Icon, RowText, SectionHeader, SkillTile } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { joinCaption } from '@/domain/captions';
@@ -43,15 +43,13 @@ function SharedWeakPointCard({ criterion, studentIds, mustCount, drill }: Shared
     >
       <View style={tw`flex-row items-center gap-3`}>
         <SkillTile skill={skill} />
-        <View style={tw`flex-1 gap-0.5`}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="caption" color="muted">
-            {joinCaption(
-              t(`common.skills.${skill}`),
-              t('mentees.count', { count: studentIds.length }),
-            )}
-          </AppText>
-        </View>
+        <RowText
+          title={name}
+          subtitle={joinCaption(
+            t(`common.skills.${skill}`),
+            t('mentees.count', { count: studentIds.length }),
+          )}
+        />
       </View>
       {mustCount > 0 && (
         <AppText variant="caption" color="danger">

@@ -1,6 +1,5 @@
 import type { Task } from '@/api';
-import { IconTile, ListRow } from '@/components/ui';
-import { ExpandableCardList } from '@/components/ui/ExpandableCardList';
+import { ExpandableCardList, IconTile, ListRow } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 
 import { TaskRow } from './TaskRow';

@@ -4,7 +4,9 @@ import { View, type ViewProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { AppText } from './AppText';
 import { Logo } from './Logo';
+import { ProgressBar } from './ProgressBar';
 
 export function HeroGradient(props: ViewProps) {
   const { colors } = useTheme();
@@ -23,9 +25,9 @@ export function HeroCard({
   hasWatermark = true,
   children,
 }: PropsWithChildren<{ hasWatermark?: boolean }>) {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
   return (
-    <View style={[tw`rounded-3xl`, { boxShadow: '0 8px 16px rgba(20, 83, 45, 0.16)' }]}>
+    <View style={[tw`rounded-3xl`, { boxShadow: `0 8px 16px ${colors.heroShadow}` }]}>
       <HeroGradient style={tw`gap-3 overflow-hidden rounded-3xl p-5`}>
         {hasWatermark && (
           <View style={tw`absolute right-3 top-4 opacity-10`}>
@@ -35,5 +37,32 @@ export function HeroCard({
         {children}
       </HeroGradient>
     </View>
+  );
+}
+
+interface ProgressHeroCardProps {
+  overline: string;
+  title: string;
+  /** From 0 to 1. caption must state it too. */
+  progress: number;
+  caption: string;
+}
+
+export function ProgressHeroCard({ overline, title, progress, caption }: ProgressHeroCardProps) {
+  return (
+    <HeroCard>
+      <View>
+        <AppText variant="caption" color="onHero">
+          {overline}
+        </AppText>
+        <AppText role="heading" variant="title" color="onHero">
+          {title}
+        </AppText>
+      </View>
+      <ProgressBar progress={progress} color="accent" trackColor="heroTrack" />
+      <AppText variant="caption" color="onHero">
+        {caption}
+      </AppText>
+    </HeroCard>
   );
 }

@@ -8,10 +8,13 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface ListRowProps extends AccessibilityProps {
+interface RowTextProps {
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+}
+
+export interface ListRowProps extends RowTextProps, AccessibilityProps {
   leading?: ReactNode;
   /** Defaults to a chevron when the row has onPress. */
   trailing?: ReactNode;
@@ -23,7 +26,7 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   subtitle,
-  subtitleColor = 'muted',
+  subtitleColor,
   leading,
   onPress,
   accessory,
@@ -35,14 +38,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={tw`flex-1 gap-0.5`}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" color={subtitleColor}>
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <RowText title={title} subtitle={subtitle} subtitleColor={subtitleColor} />
       {trailing}
     </>
   );
@@ -59,6 +55,22 @@ export function ListRow({
         </View>
       )}
       {accessory}
+    </View>
+  );
+}
+
+/** A title above a subtitle, in the remaining width of a row. */
+export function RowText({ title, subtitle, subtitleColor = 'muted' }: RowTextProps) {
+  const { tw } = useTheme();
+
+  return (
+    <View style={tw`flex-1 gap-0.5`}>
+      <AppText variant="bodyStrong">{title}</AppText>
+      {subtitle ? (
+        <AppText variant="caption" color={subtitleColor}>
+          {subtitle}
+        </AppText>
+      ) : null}
     </View>
   );
 }

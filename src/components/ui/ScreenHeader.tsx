@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { ColorName } from '@/constants/theme';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
+import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
 
@@ -46,6 +48,36 @@ export function ScreenHeader({ title, trailing }: HeaderProps) {
       <AppText role="heading" variant="heading" numberOfLines={2} style={tw`flex-1`}>
         {title}
       </AppText>
+      {trailing}
+    </HeaderRow>
+  );
+}
+
+interface UserHeaderProps {
+  name: string;
+  subtitle: string;
+  subtitleColor?: ColorName;
+  trailing?: ReactNode;
+}
+
+/** The header of a pushed screen about one user. */
+export function UserHeader({ name, subtitle, subtitleColor = 'muted', trailing }: UserHeaderProps) {
+  const { tw } = useTheme();
+
+  return (
+    <HeaderRow>
+      <BackButton />
+      <Avatar name={name} />
+      <View style={tw`flex-1`}>
+        <AppText role="heading" variant="subheading" numberOfLines={2}>
+          {name}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color={subtitleColor} numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
       {trailing}
     </HeaderRow>
   );

@@ -3,6 +3,9 @@ import { View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 
 const MARKERS = {
@@ -44,5 +47,30 @@ export function StepRail({ steps }: { steps: RailStep[] }) {
         );
       })}
     </View>
+  );
+}
+
+interface StepCardProps {
+  title: string;
+  caption: string;
+  /** The label of the current step's button. Without it, the whole card is the button. */
+  buttonLabel?: string;
+  onPress: () => void;
+}
+
+/** The content of a step that opens a lesson or a drill. */
+export function StepCard({ title, caption, buttonLabel, onPress }: StepCardProps) {
+  const { tw } = useTheme();
+
+  return (
+    <Card onPress={buttonLabel ? undefined : onPress} style={tw`gap-0.5 p-3.5`}>
+      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant="caption" color="muted">
+        {caption}
+      </AppText>
+      {buttonLabel ? (
+        <Button label={buttonLabel} onPress={onPress} style={tw`mt-2.5 min-h-11`} />
+      ) : null}
+    </Card>
   );
 }

@@ -1,16 +1,13 @@
 import { ChatThreadScreen } from '@/screens/chat/ChatThreadScreen';
-import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 
 import type { RouteTable } from '../types';
 
 export type ChatParams = {
   ChatThread: { channelId: string; quotedText?: string };
   ChatWithUser: { userId: string; quotedText?: string };
-  Notifications: undefined;
 };
 
 export const chatRoutes: RouteTable<keyof ChatParams> = {
   ChatThread: { component: ChatThreadScreen, path: 'chat/:channelId' },
   ChatWithUser: { component: ChatThreadScreen, path: 'chat/with/:userId' },
-  Notifications: { component: NotificationsScreen, path: 'menu/notifications' },
 };

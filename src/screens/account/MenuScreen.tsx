@@ -15,6 +15,7 @@ import {
 import { LANGUAGES } from '@/constants/languages';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUser, useUserServices } from '@/contexts/ServicesContext';
+import { joinCaption } from '@/domain/captions';
 import { usePreference } from '@/hooks/usePreference';
 import type { StackScreenProps } from '@/navigation/types';
 
@@ -39,7 +40,7 @@ export function MenuScreen({ navigation }: StackScreenProps<'Menu'>) {
           <ListRow
             leading={<Avatar name={user.displayName} />}
             title={user.displayName}
-            subtitle={`${t('account.profile.title')} · ${user.school.name}`}
+            subtitle={joinCaption(t('account.profile.title'), user.school.name)}
             onPress={() => navigation.navigate('Profile')}
           />
         </CardList>

@@ -14,6 +14,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { useUser, useUserServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatBand } from '@/domain/bands';
+import { joinCaption } from '@/domain/captions';
 
 export function ProfileScreen() {
   const { t, formatDate } = useI18n();
@@ -32,7 +33,7 @@ export function ProfileScreen() {
             {user.displayName}
           </AppText>
           <AppText color="muted" style={tw`text-center`}>
-            {t(`common.roles.${user.role}`)} · {user.school.name}
+            {joinCaption(t(`common.roles.${user.role}`), user.school.name)}
           </AppText>
         </View>
         {user.role === 'student' && (

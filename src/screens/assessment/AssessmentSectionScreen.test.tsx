@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { hasUnsentAssessmentAnswers } from '@/store/assessment-answers.store';
+import { selectHasUnsentAnswers } from '@/store/assessment-answers.store';
 import { setAppState } from '@test/app-state';
 import { ASSESSMENT_PATH, AssessmentPhone, skipTime } from '@test/assessment-phone';
 import { buildGroupRun } from '@test/factories/assessments';
@@ -247,11 +247,11 @@ describe('answers', () => {
     await phone.setOnline(false);
     await typeEssay('I agree.');
     await advanceSeconds(4);
-    expect(hasUnsentAssessmentAnswers(store.getState())).toBe(true);
+    expect(selectHasUnsentAnswers(store.getState())).toBe(true);
 
     await phone.setOnline(true);
 
-    expect(hasUnsentAssessmentAnswers(store.getState())).toBe(false);
+    expect(selectHasUnsentAnswers(store.getState())).toBe(false);
   });
 
   test('are sent again after a server error', async () => {

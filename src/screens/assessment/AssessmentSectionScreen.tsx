@@ -8,6 +8,7 @@ import { ConsentOffer } from '@/components/consents/ConsentOffer';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserServices } from '@/contexts/ServicesContext';
 import { listRemainingGroups } from '@/domain/assessment-progress';
+import { joinCaption } from '@/domain/captions';
 import { findProductiveItem } from '@/domain/group-draft';
 import { useAssessment } from '@/hooks/useAssessment';
 import type { StackScreenProps } from '@/navigation/types';
@@ -26,7 +27,7 @@ export function AssessmentSectionScreen({ route }: StackScreenProps<'AssessmentS
   if (!section || query.data?.status !== 'in_progress')
     return <AssessmentFallback title={skillName} query={query} />;
 
-  const title = `${t(`assessment.kinds.${query.data.kind}`)} · ${skillName}`;
+  const title = joinCaption(t(`assessment.kinds.${query.data.kind}`), skillName);
   if (!group) return <SectionComplete title={title} section={section} />;
   if (hasStarted) return <TimedGroup key={group.id} title={title} group={group} />;
 

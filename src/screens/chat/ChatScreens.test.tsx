@@ -8,6 +8,7 @@ import { buildMentor } from '@test/factories/users';
 import { buildRefusal, FakeChatServer } from '@test/fake-chat-server';
 import { advanceTime, FakePhone } from '@test/fake-phone';
 import { getFakeSocket, getFakeSocketServer } from '@test/fake-socket';
+import { pressElementAndWait } from '@test/interactions';
 
 const OFFLINE_TEXT = 'Offline, messages will send when connected.';
 
@@ -36,14 +37,9 @@ function typeText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(100);
-}
-
 async function sendText(text: string) {
   typeText(text);
-  await pressButton('Send');
+  await pressElementAndWait('button', 'Send');
 }
 
 function receiveMentorEvent(eventName: string, fields = {}) {
@@ -134,7 +130,7 @@ describe('sending', () => {
     await openThread();
     await sendText('Hello');
 
-    await pressButton(buttonName);
+    await pressElementAndWait('button', buttonName);
 
     expect(server.getTexts()).toEqual(expectedTexts);
     expect(screen.queryByText('Not sent')).toBeNull();
@@ -173,9 +169,9 @@ describe('sending', () => {
     phone.api.setResponse('GET /reports', { items: [report], nextCursor: null });
     await openThread();
 
-    await pressButton('Attach a report');
-    await pressButton(/Remeasure report/);
-    await pressButton('Send');
+    await pressElementAndWait('button', 'Attach a report');
+    await pressElementAndWait('button', /Remeasure report/);
+    await pressElementAndWait('button', 'Send');
 
     expect(getFakeSocketServer().getPayloads('message:send')).toMatchObject([
       { text: '', assessmentId: 'assessment-7' },
@@ -251,7 +247,7 @@ describe('receiving', () => {
     server.storeMessages(70);
     await openThread();
 
-    await pressButton('Show earlier messages');
+    await pressElementAndWait('button', 'Show earlier messages');
 
     expect(getCachedThread()).toHaveLength(60);
   });
@@ -272,7 +268,7 @@ describe('receiving', () => {
   test('a message is not marked read while a report covers the thread', async () => {
     await openThread();
     await server.deliverMessage({ report: buildReportSummary({ kind: 'remeasure' }) });
-    await pressButton(/Remeasure report/);
+    await pressElementAndWait('button', /Remeasure report/);
 
     await server.deliverMessage();
     await advanceTime(100);

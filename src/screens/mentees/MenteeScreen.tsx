@@ -8,6 +8,7 @@ import { ReportRow } from '@/components/report/ReportRow';
 import { TaskList } from '@/components/tasks/TaskList';
 import {
   Button,
+  ExpandableCardList,
   ListSkeleton,
   Notice,
   QueryBoundary,
@@ -18,7 +19,6 @@ import {
   SectionHeader,
   Skeleton,
 } from '@/components/ui';
-import { ExpandableCardList } from '@/components/ui/ExpandableCardList';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useMentee } from '@/hooks/useMentees';

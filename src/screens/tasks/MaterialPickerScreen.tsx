@@ -10,9 +10,9 @@ import {
   QueryBoundary,
   Screen,
   ScreenHeader,
+  SearchField,
   SegmentedControl,
 } from '@/components/ui';
-import { SearchField } from '@/components/ui/SearchField';
 import { SKILLS } from '@/constants/skills';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
