@@ -4,14 +4,14 @@ A socket joins the room of its session. Each event's rooms are read from Postgre
 whose session has ended, or whose user is disabled, receives nothing more.
 """
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from typing import Any, Protocol
 from uuid import UUID
 
 import flask_socketio
 from flask import session as socket_session
 from marshmallow import ValidationError
-from sqlalchemy import bindparam, exc, select
+from sqlalchemy import ColumnElement, Select, bindparam, exc, select
 
 from bandstep.auth.errors import AccountDisabledError, SessionExpiredError
 from bandstep.auth.models import AuthSession
@@ -26,14 +26,13 @@ from bandstep.schools.models import Role, User
 
 # Every chat event runs these statements, and building one takes longer than running it.
 _UNEXPIRED_SESSIONS = (
-    select(AuthSession.id).join(AuthSession.user).where(AuthSession.expires_at > bindparam("now"))
+    select(AuthSession.id)
+    .join(AuthSession.user)
+    .where(AuthSession.expires_at > bindparam("now", callable_=get_current_time))
 )
 _SOCKET_USER_STATEMENT = _UNEXPIRED_SESSIONS.with_only_columns(
     User.id, User.role, User.display_name, User.is_disabled
 ).where(AuthSession.id == bindparam("session_id"))
-_RECIPIENT_SESSIONS_STATEMENT = _UNEXPIRED_SESSIONS.where(
-    AuthSession.user_id.in_(bindparam("user_ids")), ~User.is_disabled
-)
 
 
 class UserIdentity(Protocol):
@@ -64,7 +63,7 @@ def authenticate_socket(handshake: Any = None) -> None:
 
 def get_socket_user() -> UserIdentity:
     """Return the user of the socket whose event is being handled, checking the session again."""
-    parameters = {"session_id": socket_session["auth_session_id"], "now": get_current_time()}
+    parameters = {"session_id": socket_session["auth_session_id"]}
     user = db.session.execute(_SOCKET_USER_STATEMENT, parameters).one_or_none()
     if user is None:
         raise SessionExpiredError
@@ -73,10 +72,19 @@ def get_socket_user() -> UserIdentity:
     return user
 
 
+def select_recipient_sessions(user_filter: ColumnElement[bool]) -> Select[UUID]:
+    """Select the ids of the sessions that may receive events. user_filter applies to User."""
+    return _UNEXPIRED_SESSIONS.where(user_filter, ~User.is_disabled)
+
+
 def emit_to_users(user_ids: Collection[UUID], event_name: str, payload: dict[str, Any]) -> None:
     """Send an event to the open sockets of user_ids after the next commit."""
-    parameters = {"user_ids": list(user_ids), "now": get_current_time()}
-    session_ids = db.session.scalars(_RECIPIENT_SESSIONS_STATEMENT, parameters)
+    session_ids = db.session.scalars(select_recipient_sessions(User.id.in_(user_ids)))
+    emit_to_sessions(session_ids, event_name, payload)
+
+
+def emit_to_sessions(session_ids: Iterable[UUID], event_name: str, payload: dict[str, Any]) -> None:
+    """Send an event after the next commit. session_ids come from select_recipient_sessions."""
     rooms = [str(session_id) for session_id in session_ids]
     run_after_commit(lambda: emit_to_rooms(rooms, event_name, payload))
 

@@ -2,12 +2,13 @@
 
 from dataclasses import dataclass
 from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from bandstep.auth.sockets import UserIdentity
+from bandstep.auth.sockets import UserIdentity, select_recipient_sessions
 from bandstep.chat.models import ChatChannel
 from bandstep.errors import ConflictError, NotFoundError
 from bandstep.extensions import db
@@ -39,11 +40,13 @@ class Membership:
     user_id: UUID
     partner_id: UUID
     is_read_only: bool
+    own_session_ids: list[UUID]
+    partner_session_ids: list[UUID]
 
     @property
-    def recipient_ids(self) -> list[UUID]:
-        """The users who receive the channel's events."""
-        return [self.user_id] if self.is_read_only else [self.user_id, self.partner_id]
+    def recipient_session_ids(self) -> list[UUID]:
+        """The sessions that receive the channel's events."""
+        return self.own_session_ids + ([] if self.is_read_only else self.partner_session_ids)
 
     def check_writable(self) -> None:
         if self.is_read_only:
@@ -58,7 +61,14 @@ def get_membership(user: UserIdentity, channel_id: UUID, lock_channel: bool = Fa
     ).one_or_none()
     if row is None:
         raise NotFoundError("channel", channel_id)
-    return Membership(channel_id, user.id, row.partner_id, row.is_read_only)
+    return Membership(
+        channel_id,
+        user.id,
+        row.partner_id,
+        row.is_read_only,
+        row.own_session_ids,
+        row.partner_session_ids,
+    )
 
 
 def select_visible_channels(role: Role) -> Select[UUID, UUID, bool]:
@@ -81,6 +91,19 @@ def select_visible_channels(role: Role) -> Select[UUID, UUID, bool]:
 
 # Building a statement takes longer than running it, and every chat event runs this one.
 @cache
-def _select_membership(role: Role, lock_channel: bool) -> Select[UUID, UUID, bool]:
-    statement = select_visible_channels(role).where(ChatChannel.id == bindparam("channel_id"))
+def _select_membership(role: Role, lock_channel: bool) -> Select[*tuple[Any, ...]]:
+    columns = COLUMNS_BY_ROLE[role]
+    statement = (
+        select_visible_channels(role)
+        .add_columns(
+            _build_session_array(columns.user_id).label("own_session_ids"),
+            _build_session_array(columns.partner_id).label("partner_session_ids"),
+        )
+        .where(ChatChannel.id == bindparam("channel_id"))
+    )
     return statement.with_for_update(of=ChatChannel, key_share=True) if lock_channel else statement
+
+
+def _build_session_array(member_id: InstrumentedAttribute[UUID]) -> ColumnElement[list[UUID]]:
+    sessions = select_recipient_sessions(User.id == member_id).correlate(ChatChannel)
+    return func.array(sessions.scalar_subquery())

@@ -7,6 +7,8 @@ from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.sql.dml import ReturningInsert
 
 from bandstep.assessments.models import Assessment
 from bandstep.auth.sockets import UserIdentity
@@ -19,22 +21,6 @@ from bandstep.extensions import db
 from bandstep.schools.models import User
 
 MAX_MESSAGES_PER_MINUTE = 120
-
-_IS_IN_CHANNEL = ChatMessage.channel_id == bindparam("channel_id")
-_IS_FROM_SENDER = ChatMessage.sender_id == bindparam("sender_id")
-
-# Everything that a send must know about earlier messages, in one round trip.
-_HISTORY_STATEMENT = select(
-    select(ChatMessage.sequence)
-    .where(_IS_IN_CHANNEL, _IS_FROM_SENDER, ChatMessage.client_id == bindparam("client_id"))
-    .label("duplicate_sequence"),
-    select(func.coalesce(func.max(ChatMessage.sequence), 0))
-    .where(_IS_IN_CHANNEL)
-    .label("last_sequence"),
-    select(func.count())
-    .where(_IS_FROM_SENDER, ChatMessage.created_at > bindparam("window_start"))
-    .label("recent_count"),
-)
 
 
 @dataclass(frozen=True)
@@ -50,30 +36,14 @@ def save_message(sender: UserIdentity, submission: MessageSubmission) -> ChatMes
     """Append a message and emit it. A repeated client_id returns the first message instead."""
     # The lock serialises a channel's sends, so sequences have no gap and duplicates cannot race.
     membership = get_membership(sender, submission.channel_id, lock_channel=True)
-    identity = {
-        "channel_id": submission.channel_id,
-        "sender_id": sender.id,
-        "client_id": submission.client_id,
-    }
-    window_start = get_current_time() - timedelta(minutes=1)
-    history = db.session.execute(
-        _HISTORY_STATEMENT, identity | {"window_start": window_start}
-    ).one()
-    if history.duplicate_sequence:
-        return db.session.get_one(ChatMessage, (submission.channel_id, history.duplicate_sequence))
+    if not membership.is_read_only and (message := _insert_message(membership, submission)):
+        emit_new_message(membership, message, sender.display_name)
+        return message
+    if first_message := _find_message(membership, submission.client_id):
+        return first_message
     membership.check_writable()
-    _check_rate_limit(history.recent_count)
-    message = ChatMessage(
-        **identity,
-        sequence=history.last_sequence + 1,
-        text=submission.text,
-        quoted_text=submission.quoted_text,
-        report=submission.assessment_id and _get_report(membership, submission.assessment_id),
-    )
-    db.session.add(message)
-    db.session.flush()
-    emit_new_message(membership, message, sender.display_name)
-    return message
+    reason = f"A user may send {MAX_MESSAGES_PER_MINUTE} messages a minute."
+    raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", reason)
 
 
 def fetch_messages(
@@ -87,10 +57,23 @@ def fetch_messages(
     return db.session.scalars(statement.order_by(ChatMessage.sequence.desc()).limit(limit)).all()
 
 
-def _check_rate_limit(recent_count: int) -> None:
-    if recent_count >= MAX_MESSAGES_PER_MINUTE:
-        message = f"A user may send {MAX_MESSAGES_PER_MINUTE} messages a minute."
-        raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", message)
+def _insert_message(membership: Membership, submission: MessageSubmission) -> ChatMessage | None:
+    """Return the new message, or None if client_id is repeated or the sender is at the limit."""
+    report = submission.assessment_id and _get_report(membership, submission.assessment_id)
+    now = get_current_time()
+    columns = vars(submission) | {"sender_id": membership.user_id, "created_at": now}
+    parameters = columns | {"window_start": now - timedelta(minutes=1)}
+    # The session would treat parameters as a row for a bulk insert, so the connection runs this.
+    sequence = db.session.connection().scalar(_INSERT_STATEMENT, parameters)
+    return ChatMessage(**columns, sequence=sequence, report=report) if sequence else None
+
+
+def _find_message(membership: Membership, client_id: str) -> ChatMessage | None:
+    return db.session.scalar(
+        select(ChatMessage).filter_by(
+            channel_id=membership.channel_id, sender_id=membership.user_id, client_id=client_id
+        )
+    )
 
 
 def _get_report(membership: Membership, assessment_id: UUID) -> Assessment:
@@ -105,3 +88,31 @@ def _get_report(membership: Membership, assessment_id: UUID) -> Assessment:
     if assessment is None:
         raise NotFoundError("report", assessment_id)
     return assessment
+
+
+def _build_insert_statement() -> ReturningInsert[int]:
+    """One round trip finds the sequence, applies the rate limit and skips a repeated client_id."""
+    values = {
+        column.name: bindparam(column.name, type_=column.type)
+        for column in ChatMessage.__table__.columns
+        if column.name != "sequence"
+    }
+    next_sequence = select(func.coalesce(func.max(ChatMessage.sequence), 0) + 1).where(
+        ChatMessage.channel_id == values["channel_id"]
+    )
+    recent_count = select(func.count()).where(
+        ChatMessage.sender_id == values["sender_id"],
+        ChatMessage.created_at > bindparam("window_start"),
+    )
+    row = select(*values.values(), next_sequence.scalar_subquery()).where(
+        recent_count.scalar_subquery() < MAX_MESSAGES_PER_MINUTE
+    )
+    return (
+        insert(ChatMessage)
+        .from_select([*values, "sequence"], row)
+        .on_conflict_do_nothing(index_elements=["channel_id", "sender_id", "client_id"])
+        .returning(ChatMessage.sequence)
+    )
+
+
+_INSERT_STATEMENT = _build_insert_statement()
