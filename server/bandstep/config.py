@@ -15,6 +15,9 @@ MAIL_SECURITY_MODES = ("starttls", "tls", "none")
 # Without these, a frozen Redis server blocks a request for about a minute.
 REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
+# The default random_page_cost assumes spinning disks, and makes small reads scan whole tables.
+POSTGRESQL_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
+
 
 class ConfigurationError(Exception):
     """An environment variable is missing or wrong. The message names it and the remedy."""
@@ -29,7 +32,7 @@ def load_config(environ: Mapping[str, str]) -> dict[str, Any]:
         "SECRET_KEY": _read_secret_key(environ),
         "SQLALCHEMY_DATABASE_URI": read_database_url(environ),
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+            "connect_args": {"connect_timeout": 5, "options": POSTGRESQL_OPTIONS},
             "hide_parameters": True,
             "max_overflow": 5,
             "pool_pre_ping": True,
