@@ -42,8 +42,7 @@ def draw_valid_values(draw, values):
     return {name: value for name, value in json_values.items() if draw(IS_VALID_VALUE_USED)}
 
 
-@st.composite
-def generate_cases(draw, operation, valid_requests):
+def draw_case(draw, operation, valid_requests):
     """A generated id names no record, so a case takes most of its values from a valid request."""
     case = draw(st.one_of(map(operation.as_strategy, schemathesis.GenerationMode)))
     valid_request = draw(st.sampled_from(valid_requests))
@@ -61,8 +60,9 @@ def check_operation(app, user, operation, valid_requests):
     @settings(
         max_examples=EXAMPLE_COUNT, phases=[Phase.generate], suppress_health_check=list(HealthCheck)
     )
-    @given(generate_cases(operation, valid_requests))
-    def check_case(case):
+    @given(st.data())
+    def check_case(data):
+        case = draw_case(data.draw, operation, valid_requests)
         response = Context().run(case.call, app=app, headers=headers)
         case.validate_response(response, checks=CHECKS)
 
