@@ -4,7 +4,7 @@ Each query takes the latest few rows per skill, however long the history is.
 """
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from typing import Any
 from uuid import UUID
 
@@ -12,12 +12,12 @@ from sqlalchemy import Integer, Row, Select, and_, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.sql.selectable import TableValuedAlias
 
-from bandstep.assessments.models import Assessment, Measurement
+from bandstep.assessments.models import Assessment, Measurement, SkillBand
 from bandstep.attempts.models import Attempt, Rating
 from bandstep.attempts.ratings import rating_saved
 from bandstep.extensions import db
 from bandstep.schools.locking import lock_user
-from bandstep.scoring.criteria import BandSource, Criterion, Skill
+from bandstep.scoring.criteria import BandSource, Skill
 from bandstep.scoring.measurement import CriterionEstimate, SkillEstimate
 from bandstep.scoring.profile import BandProfile, RatedBands, SkillMeasurement, build_profile
 
@@ -59,10 +59,7 @@ def update_stored_bands(assessment: Assessment) -> None:
     ).all()
     history = load_band_history(assessments[-1], len(assessments))
     for affected_assessment in assessments:
-        profile = history.build_profile(affected_assessment.number)
-        affected_assessment.overall_band = profile.band
-        affected_assessment.skill_bands = _serialize_bands(profile.skill_bands)
-        affected_assessment.criterion_bands = _serialize_bands(profile.criterion_bands)
+        _store_bands(affected_assessment, history.build_profile(affected_assessment.number))
 
 
 @rating_saved.connect
@@ -71,8 +68,13 @@ def _update_rated_assessment(attempt: Attempt) -> None:
         update_stored_bands(db.session.get_one(Assessment, attempt.assessment_id))
 
 
-def _serialize_bands(bands: dict[Skill, float] | dict[Criterion, float]) -> dict[str, float]:
-    return {key.value: band for key, band in bands.items()}
+def _store_bands(assessment: Assessment, profile: BandProfile) -> None:
+    assessment.overall_band = profile.band
+    assessment.skill_bands = [
+        asdict(SkillBand(result.skill, result.band, result.is_lower_bound, result.source))
+        for result in profile.skills
+    ]
+    assessment.criterion_bands = {result.criterion: result.band for result in profile.criteria}
 
 
 def _load_history(student_id: UUID, last_number: int, assessment_count: int) -> BandHistory:

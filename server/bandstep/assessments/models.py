@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any
@@ -16,7 +17,7 @@ from bandstep.content.service import get_form_content
 from bandstep.database import CreationTime, UserForeignKey, UuidPrimaryKey
 from bandstep.extensions import Base
 from bandstep.schools.models import User
-from bandstep.scoring.criteria import Skill
+from bandstep.scoring.criteria import BandSource, Skill
 from bandstep.scoring.measurement import CapReason
 from bandstep.scoring.words import count_words
 
@@ -33,6 +34,16 @@ class AssessmentStatus(StrEnum):
     IN_PROGRESS = "in_progress"
     SUBMITTED = "submitted"
     SCORED = "scored"
+
+
+@dataclass(frozen=True)
+class SkillBand:
+    """An element of Assessment.skill_bands."""
+
+    skill: Skill
+    band: float
+    is_lower_bound: bool
+    source: BandSource
 
 
 class Assessment(Base):
@@ -55,7 +66,7 @@ class Assessment(Base):
     # These three are derived but stored, so that a read of many students or reports needs no
     # measurements. Only bands.update_stored_bands writes them.
     overall_band: Mapped[float | None]
-    skill_bands: Mapped[dict[str, Any] | None] = mapped_column(deferred=True)
+    skill_bands: Mapped[list[dict[str, Any]] | None] = mapped_column(deferred=True)
     criterion_bands: Mapped[dict[str, Any] | None] = mapped_column(deferred=True)
     created_at: Mapped[CreationTime]
     last_activity_at: Mapped[CreationTime]
@@ -71,6 +82,18 @@ class Assessment(Base):
     @property
     def status(self) -> AssessmentStatus:
         return AssessmentStatus.SCORED if self.submitted_at else AssessmentStatus.IN_PROGRESS
+
+    @property
+    def skill_band_list(self) -> list[SkillBand]:
+        return [
+            SkillBand(
+                Skill(stored["skill"]),
+                stored["band"],
+                stored["is_lower_bound"],
+                BandSource(stored["source"]),
+            )
+            for stored in self.skill_bands or []
+        ]
 
     @property
     def sections(self) -> list[FormSection]:

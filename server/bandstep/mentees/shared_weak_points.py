@@ -77,7 +77,8 @@ def find_shared_weak_points(mentor: User) -> list[SharedWeakPoint]:
 def _group_weak_students(mentor: User) -> defaultdict[Criterion, list[WeakStudent]]:
     rows = db.session.execute(_CURRENT_BANDS_STATEMENT.where(build_active_mentee_filter(mentor)))
     groups = defaultdict(list)
-    for student_id, target_band, skill_bands, criterion_bands in rows:
+    for student_id, target_band, skill_entries, criterion_bands in rows:
+        skill_bands = {entry["skill"]: entry["band"] for entry in skill_entries}
         for point in find_weak_points(criterion_bands, skill_bands, target_band):
             groups[point.criterion].append(WeakStudent(student_id, point, skill_bands[point.skill]))
     return groups

@@ -124,7 +124,7 @@ class ReportPageSchema(PageSchema):
 class ProgressPointSchema(ApiSchema):
     assessment_id = fields.UUID(required=True, attribute="assessment.id")
     submitted_at = fields.DateTime(required=True, attribute="assessment.submitted_at")
-    bands = fields.Nested(BandSummarySchema, required=True, attribute="profile")
+    bands = fields.Nested(BandSummarySchema, required=True)
 
 
 class BandStepSchema(ApiSchema):

@@ -2,6 +2,7 @@ from bandstep.extensions import db
 from bandstep.scoring.criteria import Skill
 from dev.factories.assessments import complete_assessment, get_productive_attempt
 from dev.factories.attempts import rate_attempt, submit_keyed_drill
+from dev.factories.cycles import backdate_practice
 
 
 def test_new_student_has_empty_progress(student_client):
@@ -38,3 +39,16 @@ def test_diagnostic_alone_gives_the_top_five_error_types(student, student_client
     complete_assessment(student)
 
     assert len(student_client.get("/progress").json["errorTypeCounts"]) == 5
+
+
+def test_history_shows_a_rating_that_arrives_after_the_next_assessment(student, student_client):
+    diagnostic = complete_assessment(student)
+    backdate_practice(student, day_count=8)
+    complete_assessment(student)
+
+    rate_attempt(get_productive_attempt(diagnostic, Skill.WRITING), 8.0)
+
+    history = student_client.get("/progress").json["history"]
+    assert [point["bands"]["skills"][2] for point in history] == 2 * [
+        {"skill": "W", "band": 8.0, "isLowerBound": False, "source": "mentor"}
+    ]
