@@ -12,6 +12,10 @@ from bandstep.schools.identifiers import normalize_search_text
 CLASS_SEPARATOR = ";"
 
 _MAX_HEADER_LENGTH = 80
+# A remark that names another person stays, so that "Email (parent)" is not the Email column.
+_IGNORED_TEXT_PATTERN = re.compile(
+    r"[(\[](?!.*(?:parent|guardian|mother|father|agent)).*[)\]]|'s\b|[^a-z0-9]"
+)
 
 
 class Column(StrEnum):
@@ -28,8 +32,8 @@ class Column(StrEnum):
 
 
 def _normalize_header(text: str) -> str:
-    """Return the letters and digits of text, without a remark such as "(optional)"."""
-    return re.sub(r"\(.*\)|\[.*\]|[^a-z0-9]", "", normalize_search_text(text[:_MAX_HEADER_LENGTH]))
+    """Return the letters and digits of text, without "'s" or a remark such as "(optional)"."""
+    return _IGNORED_TEXT_PATTERN.sub("", normalize_search_text(text[:_MAX_HEADER_LENGTH]))
 
 
 # Normalised headers. If a file has several for one column, the earliest in its list is used.
@@ -48,9 +52,25 @@ _SPELLINGS = {
     Column.NAME: ["fullname", "name", "displayname", "studentname"],
     Column.ROLE: ["role", "accounttype", "usertype"],
     Column.CLASS: ["class", "classname", "classes", "group"],
-    Column.MENTOR: ["mentorusername", "mentor", "mentorid", "mentorname", "teacher", "tutor"],
-    Column.TARGET_BAND: ["targetband", "targetbandscore", "targetscore", "ieltstarget", "target"],
-    Column.TEST_DATE: ["testdate", "examdate", "ieltsdate", "ieltstestdate"],
+    Column.MENTOR: [
+        "mentorusername",
+        "mentor",
+        "mentorid",
+        "mentorname",
+        "teacher",
+        "teachername",
+        "tutor",
+        "tutorname",
+    ],
+    Column.TARGET_BAND: [
+        "targetband",
+        "targetbandscore",
+        "targetscore",
+        "ieltstarget",
+        "targetielts",
+        "target",
+    ],
+    Column.TEST_DATE: ["testdate", "examdate", "ieltsdate", "ieltstestdate", "dateoftest"],
     Column.EMAIL: ["email", "emailaddress", "mail"],
 }
 _GIVEN_NAME_SPELLINGS = {"firstname", "givenname", "givennames", "forename", "middlename", "name"}

@@ -17,7 +17,7 @@ from bandstep.schools.identifiers import normalize_username
 ValueT = TypeVar("ValueT")
 
 # What people type in an optional column instead of leaving it blank.
-_BLANK_MARKERS = {"-", "--", "–", "—", "n/a", "none", "null", "tbc", "tbd"}
+_BLANK_MARKERS = {"-", "--", "–", "—", "n/a", "none", "null", "tba", "tbc", "tbd"}
 _SURPLUS_CELLS_MESSAGE = (
     "The row has more cells than the header. Put quotation marks around a value that contains "
     "the separator, or give the extra column a header."
@@ -103,5 +103,5 @@ def _parse_display_name(text: str) -> str:
 
 
 def _parse_class_names(text: str) -> tuple[str, ...]:
-    names = (name.strip() for name in text.split(CLASS_SEPARATOR))
+    names = (name.strip() for name in text.replace("；", CLASS_SEPARATOR).split(CLASS_SEPARATOR))
     return tuple(fields.parse_name(name) for name in names if name)

@@ -40,10 +40,8 @@ def write_plan(batch: Batch, plan: RosterPlan) -> None:
     user_by_username = {user.username: user for user in _list_users(batch.school_id)}
     accounts = plan.new_accounts + plan.changed_accounts
     for account in accounts:
-        user, mentor_username = (
-            user_by_username[account.after.username],
-            account.after.mentor_username,
-        )
+        user = user_by_username[account.after.username]
+        mentor_username = account.after.mentor_username
         for name, value in _find_changed_details(account).items():
             setattr(user, name, value)
         user.mentor_id = user_by_username[mentor_username].id if mentor_username else None

@@ -5,9 +5,9 @@ from itertools import islice
 
 from bandstep.admin.accounts.fields import is_valid_username
 from bandstep.admin.roster.columns import Column, Header, match_header
-from bandstep.admin.roster.files import Sheet
 from bandstep.admin.roster.limits import MAX_ACCOUNT_COUNT, MAX_TITLE_ROW_COUNT
 from bandstep.admin.roster.results import RosterFileError, RowLocation
+from bandstep.admin.roster.sheets import Sheet
 from bandstep.admin.text import quote_text
 
 
