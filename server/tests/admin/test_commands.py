@@ -11,10 +11,10 @@ CREATE_COMMAND = "school create --name Harbour --username Grace --display-name G
 
 @pytest.fixture
 def run_command(app):
-    def invoke(command, typed_lines=(NEW_PASSWORD, NEW_PASSWORD)):
+    def invoke_command(command, typed_lines=(NEW_PASSWORD, NEW_PASSWORD)):
         return app.test_cli_runner().invoke(args=command, input="\n".join(typed_lines))
 
-    return invoke
+    return invoke_command
 
 
 def test_first_administrator_of_a_new_school_can_sign_in(run_command, browser):
@@ -57,3 +57,13 @@ def test_password_reset_ends_the_sessions(run_command, school, administrator, co
     browser.sign_in(administrator, password=NEW_PASSWORD)
 
     assert (console.is_signed_in(), browser.is_signed_in()) == (False, True)
+
+
+def test_password_reset_clears_the_sign_in_throttle(run_command, school, administrator, browser):
+    for _ in range(10):
+        browser.sign_in(administrator, password="wrong")
+
+    run_command(f"school reset-password --code {school.code} --username admin")
+    browser.sign_in(administrator, password=NEW_PASSWORD)
+
+    assert browser.is_signed_in()

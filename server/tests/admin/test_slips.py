@@ -1,13 +1,15 @@
 import re
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 import time_machine
+from redis import RedisError
 from sqlalchemy import select
 
 from bandstep.admin.batches.models import Slip
 from bandstep.admin.jobs import delete_expired_records
-from bandstep.extensions import db
+from bandstep.extensions import db, limiter
 from dev.factories.schools import PASSWORD, create_class, create_student
 from tests.admin.browser import read_text, sign_in_to_app
 from tests.admin.database_dump import dump_rows
@@ -16,6 +18,14 @@ from tests.admin.database_dump import dump_rows
 @pytest.fixture
 def reset_password(console, student):
     return lambda: console.submit(f"/admin/accounts/{student.id}/reset-password")
+
+
+@pytest.fixture
+def throttled_student(school, student):
+    for _ in range(10):
+        sign_in_to_app(school, student.username, "wrong")
+    assert sign_in_to_app(school, student.username, PASSWORD) == 429
+    return student
 
 
 def test_reset_replaces_the_password(console, school, reset_password):
@@ -29,6 +39,25 @@ def test_reset_revokes_sessions(student_client, reset_password):
     reset_password()
 
     assert student_client.get("/me").status_code == 401
+
+
+def test_reset_clears_the_sign_in_throttle(console, school, throttled_student, reset_password):
+    passwords = console.open_slips(reset_password())
+
+    assert sign_in_to_app(school, "linh.tran", passwords["linh.tran"]) == 200
+
+
+def test_bulk_reset_clears_the_sign_in_throttle(console, school, throttled_student):
+    progress_page = console.submit("/admin/accounts/reset-passwords", user_id=throttled_student.id)
+    passwords = console.open_slips(console.wait_for_worker(progress_page))
+
+    assert sign_in_to_app(school, "linh.tran", passwords["linh.tran"]) == 200
+
+
+def test_reset_succeeds_when_redis_is_down(console, reset_password, monkeypatch):
+    monkeypatch.setattr(limiter.limiter, "clear", Mock(side_effect=RedisError))
+
+    assert list(console.open_slips(reset_password())) == ["linh.tran"]
 
 
 def test_password_has_no_capital_and_no_lookalike_character(console, reset_password):

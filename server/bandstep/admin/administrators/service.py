@@ -6,12 +6,14 @@ from sqlalchemy import delete, select
 from bandstep.admin.administrators.models import Administrator, ConsoleSession
 from bandstep.admin.audit.service import record_change
 from bandstep.auth.passwords import MAX_PASSWORD_LENGTH, hash_password, verify_password
+from bandstep.auth.throttle import reset_account_throttles
 from bandstep.clock import get_current_time
 from bandstep.extensions import db
 from bandstep.schools.identifiers import normalize_school_code, normalize_username
 from bandstep.schools.models import School
 
 MIN_PASSWORD_LENGTH = 12
+SIGN_IN_ENDPOINT = "admin.administrators.sign_in"
 
 
 def parse_password(password: str) -> str:
@@ -98,6 +100,7 @@ def change_password(console_session: ConsoleSession, password: str) -> None:
 def reset_password(administrator: Administrator, password: str) -> None:
     """Set administrator's password, and end all their sessions."""
     _replace_password(administrator, password, kept_session_id=None)
+    reset_account_throttles(administrator.school.code, [administrator.username], SIGN_IN_ENDPOINT)
     record_change(administrator, "Had their password reset on the server")
 
 

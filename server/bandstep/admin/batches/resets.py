@@ -12,6 +12,7 @@ from bandstep.admin.batches.service import create_batch, set_slip_accounts
 from bandstep.admin.records import lock_school
 from bandstep.admin.text import format_count
 from bandstep.auth.models import AuthSession
+from bandstep.auth.throttle import reset_account_throttles
 from bandstep.extensions import db
 from bandstep.schools.models import User
 
@@ -29,12 +30,16 @@ def start_password_reset(
 def save_passwords(batch: Batch) -> None:
     """The SAVING step: replace the passwords, and sign their users out."""
     lock_school(batch.school_id)
-    user_ids = db.session.scalars(
+    accounts = db.session.execute(
         update(User)
         .where(User.id == Slip.user_id, Slip.batch_id == batch.id)
         .values(password_hash=Slip.password_hash)
-        .returning(User.id)
+        .returning(User.id, User.username)
     ).all()
+    user_ids = [account.id for account in accounts]
+    reset_account_throttles(
+        batch.administrator.school.code, [account.username for account in accounts]
+    )
     db.session.execute(delete(AuthSession).where(AuthSession.user_id.in_(user_ids)))
     description = f"Reset {format_count(len(user_ids), 'password')}"
     record_change(batch.administrator, description, user_ids)

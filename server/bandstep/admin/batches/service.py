@@ -17,6 +17,7 @@ from bandstep.admin.batches.passwords import (
     generate_passwords,
 )
 from bandstep.admin.text import format_count
+from bandstep.auth.throttle import reset_account_throttles
 from bandstep.clock import get_current_time
 from bandstep.extensions import db
 from bandstep.schools.models import User
@@ -63,6 +64,7 @@ def issue_single_slip(administrator: Administrator, user: User, title: str) -> B
     password = generate_password()
     user.password_hash = password.password_hash
     db.session.add(user)
+    reset_account_throttles(administrator.school.code, [user.username])
     batch = create_batch(administrator, BatchKind.NEW_PASSWORDS, BatchStatus.DONE, title)
     db.session.add(
         Slip(batch_id=batch.id, username=user.username, user_id=user.id, **asdict(password))
