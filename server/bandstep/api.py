@@ -18,6 +18,9 @@ from bandstep.errors import ApiError, convert_http_exception
 from bandstep.json_body import ArgumentsParser, read_json_body
 from bandstep.schemas import ApiErrorSchema, ApiSchema, EnumField, convert_to_camel_case
 
+# What a multipart body adds to its file: boundaries, headers and small fields.
+MULTIPART_OVERHEAD_BYTES = 4096
+
 
 class ApiBlueprint(Blueprint):
     """A blueprint whose operationIds are its view functions' names in camelCase.

@@ -6,6 +6,8 @@ from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate
 
+from bandstep.scoring.bands import HALF_BAND, MAX_BAND, MIN_BAND
+
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
@@ -41,10 +43,10 @@ class EnumField(fields.Enum[Any]):
 class BandField(fields.Float):
     """A band from minimum to 9.0 in steps of 0.5."""
 
-    def __init__(self, *, minimum: float = 1.0, **kwargs: Any) -> None:
+    def __init__(self, *, minimum: float = MIN_BAND, **kwargs: Any) -> None:
         super().__init__(
-            validate=[validate.Range(minimum, 9.0), _validate_half_step],
-            metadata={"multipleOf": 0.5},
+            validate=[validate.Range(minimum, MAX_BAND), _validate_half_step],
+            metadata={"multipleOf": HALF_BAND},
             **kwargs,
         )
 

@@ -16,9 +16,9 @@ ENVIRON = {
 
 @pytest.fixture
 def closed_port():
-    with socket.socket() as unlistening_socket:
-        unlistening_socket.bind(("127.0.0.1", 0))
-        yield unlistening_socket.getsockname()[1]
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]
 
 
 @pytest.mark.parametrize("name", ENVIRON)

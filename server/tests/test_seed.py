@@ -9,13 +9,13 @@ from dev import seed
 from tests.support.clients import create_client
 
 
-def fetch_as(username, path):
+def fetch_json(username, path):
     user = db.session.scalars(select(User).filter_by(username=username)).one()
     return create_client(user).get(path).json
 
 
 def get_cycle_position(username):
-    cycle = fetch_as(username, "/cycles/current")
+    cycle = fetch_json(username, "/cycles/current")
     return cycle["number"], cycle["state"]
 
 
@@ -30,11 +30,11 @@ def test_documented_logins_are_in_their_documented_states(app):
     assert get_cycle_position("linh.tran") == (2, "practising")
     assert get_cycle_position("yui.sato") == (1, "remeasure_due")
     assert get_cycle_position("wei.chen") == (5, "practising")
-    assert len(fetch_as("linh.tran", "/tasks")) == 3
-    assert fetch_as("linh.tran", "/chat/channels")[0]["unreadCount"] == 1
-    assert fetch_as("omar.haddad", "/me")["mentor"] is None
-    assert len(fetch_as("emma.walsh", "/chat/channels")) == 12
-    assert fetch_as("emma.walsh", "/review-queue")["waitingCount"] == 7
+    assert len(fetch_json("linh.tran", "/tasks")) == 3
+    assert fetch_json("linh.tran", "/chat/channels")[0]["unreadCount"] == 1
+    assert fetch_json("omar.haddad", "/me")["mentor"] is None
+    assert len(fetch_json("emma.walsh", "/chat/channels")) == 12
+    assert fetch_json("emma.walsh", "/review-queue")["waitingCount"] == 7
 
 
 def test_interrupted_seed_is_replaced_once(app, monkeypatch):

@@ -8,14 +8,14 @@ from flask_login import LoginManager, current_user
 from flask_wtf import CSRFProtect
 
 from bandstep.admin.administrators.models import Administrator
-from bandstep.admin.administrators.service import find_active_session
+from bandstep.admin.administrators.service import SIGN_IN_ENDPOINT, find_active_session
 from bandstep.admin.records import lock_school
 from bandstep.admin.roster.limits import MAX_FILE_BYTES
+from bandstep.api import MULTIPART_OVERHEAD_BYTES
 
-PUBLIC_ENDPOINTS = {"admin.static", "admin.administrators.sign_in"}
+PUBLIC_ENDPOINTS = {"admin.static", SIGN_IN_ENDPOINT}
 
 _UPLOAD_ENDPOINT = "admin.roster.upload_roster"
-_MULTIPART_OVERHEAD_BYTES = 4096
 
 _csrf = CSRFProtect()
 
@@ -39,9 +39,9 @@ def guard_request() -> ResponseReturnValue | None:
     """Require a session and, for a POST, a CSRF token and the school's lock."""
     is_public = request.endpoint in PUBLIC_ENDPOINTS
     if not is_public and not current_user.is_authenticated:
-        return redirect(url_for("admin.administrators.sign_in"))
+        return redirect(url_for(SIGN_IN_ENDPOINT))
     if request.endpoint == _UPLOAD_ENDPOINT:
-        request.max_content_length = MAX_FILE_BYTES + _MULTIPART_OVERHEAD_BYTES
+        request.max_content_length = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
     _csrf.protect()
     if not is_public and request.method == "POST":
         lock_school(get_school_id())

@@ -35,9 +35,9 @@ def format_initials(display_name: str) -> str:
     return "".join(word[0] for word in words[:1] + words[1:][-1:]).upper()
 
 
-def format_school_time(moment: datetime) -> str:
+def format_school_time(timestamp: datetime) -> str:
     """Return "20 Mar 2027, 14:05" in the time zone of the administrator's school."""
-    local_time = moment.astimezone(get_administrator().school.zone_info)
+    local_time = timestamp.astimezone(get_administrator().school.zone_info)
     return f"{format_date(local_time)}, {local_time:%H:%M}"
 
 

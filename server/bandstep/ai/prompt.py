@@ -4,11 +4,11 @@ import json
 from typing import Any
 
 from bandstep.ai.client import FeedbackRequest
+from bandstep.scoring.bands import BANDS
 from bandstep.scoring.words import count_words
 
 MAX_ANNOTATION_COUNT = 12
 
-_BANDS = [half_bands / 2 for half_bands in range(2, 19)]
 
 _INSTRUCTIONS = """\
 You rate a student's practice answer for IELTS Academic {skill}.
@@ -35,7 +35,7 @@ Write every comment in {language}, in simple words. Keep criterion names in Engl
 def build_messages(request: FeedbackRequest) -> list[dict[str, str]]:
     """Return a system message of instructions, and a user message that holds only data."""
     instructions = _INSTRUCTIONS.format(
-        skill=request.skill.name.title(),
+        skill=request.skill.display_name,
         max_annotation_count=MAX_ANNOTATION_COUNT,
         criteria=", ".join(
             f'"{criterion}" ({criterion.display_name})' for criterion in request.criteria
@@ -58,7 +58,7 @@ def build_reply_schema(request: FeedbackRequest) -> dict[str, Any]:
             "suggestion": {"anyOf": [{"type": "string"}, {"type": "null"}]},
         }
     )
-    bands = _build_object_schema({criterion: {"enum": _BANDS} for criterion in request.criteria})
+    bands = _build_object_schema({criterion: {"enum": BANDS} for criterion in request.criteria})
     return _build_object_schema(
         {
             "annotations": {"type": "array", "items": annotation, "maxItems": MAX_ANNOTATION_COUNT},

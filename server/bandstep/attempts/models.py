@@ -2,7 +2,7 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
@@ -22,6 +22,10 @@ from bandstep.scoring.bands import calculate_rated_band
 from bandstep.scoring.criteria import BandSource, Criterion, Skill
 from bandstep.scoring.words import count_words
 from bandstep.storage import get_recording_directory
+
+AttemptPrimaryKey = Annotated[
+    UUID, mapped_column(ForeignKey("attempts.id", ondelete="CASCADE"), primary_key=True)
+]
 
 
 class AttemptKind(StrEnum):
@@ -81,9 +85,7 @@ class Rating(Base):
     __tablename__ = "ratings"
     __table_args__ = (Index(None, "rater_id", "rated_at", "attempt_id"),)
 
-    attempt_id: Mapped[UUID] = mapped_column(
-        ForeignKey("attempts.id", ondelete="CASCADE"), primary_key=True
-    )
+    attempt_id: Mapped[AttemptPrimaryKey]
     source: Mapped[BandSource] = mapped_column(primary_key=True)
     bands: Mapped[dict[str, Any]]
     comment: Mapped[str]

@@ -7,7 +7,7 @@ from flask import Response, current_app, request, send_from_directory
 from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
-from bandstep.api import ApiBlueprint
+from bandstep.api import MULTIPART_OVERHEAD_BYTES, ApiBlueprint
 from bandstep.attempts import recordings, service
 from bandstep.attempts.access import resolve_student
 from bandstep.attempts.models import Attempt, Recording
@@ -22,8 +22,6 @@ from bandstep.auth.guards import View, require_student, require_user
 from bandstep.extensions import db
 from bandstep.pagination import Page
 from bandstep.schools.models import User
-
-MULTIPART_OVERHEAD_BYTES = 4096
 
 blueprint = ApiBlueprint("attempts", __name__)
 

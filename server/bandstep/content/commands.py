@@ -10,11 +10,11 @@ from flask.cli import AppGroup
 
 from bandstep.content.audio.importing import import_recording
 from bandstep.content.audio.rendering import render_script
-from bandstep.content.bank import CONTENT_DIRECTORY, QuestionBank, get_audio_path
+from bandstep.content.bank import CONTENT_DIRECTORY, get_audio_path
 from bandstep.content.checks.runner import find_problems
 from bandstep.content.errors import AudioError, InvalidContentError
 from bandstep.content.format.scripts import Script
-from bandstep.content.loader import store_question_bank
+from bandstep.content.loader import load_content
 from bandstep.content.reader import read_question_bank
 from bandstep.content.summary import format_summary
 from bandstep.extensions import db
@@ -37,7 +37,8 @@ def check_bank(directory: Path) -> None:
     """Print the bank's counts and problems. Needs no database."""
     bank = read_question_bank(directory)
     click.echo(format_summary(bank))
-    _raise_for_problems(bank)
+    if problems := find_problems(bank):
+        raise InvalidContentError(problems)
     click.echo("No problems found.")
 
 
@@ -45,9 +46,7 @@ def check_bank(directory: Path) -> None:
 @directory_option
 def load_bank(directory: Path) -> None:
     """Check the bank, then make it the one that students get."""
-    bank = read_question_bank(directory)
-    _raise_for_problems(bank)
-    new_version_count = store_question_bank(bank)
+    new_version_count = load_content(directory, find_problems)
     db.session.commit()
     click.echo(f"Loaded. New or changed drills and forms: {new_version_count}.")
 
@@ -90,11 +89,6 @@ def import_audio(
     start_seconds = [_parse_time(start_time) for start_time in start_times]
     import_recording(script, recording, start_seconds, get_audio_path(directory, group_id))
     click.echo(f"Imported {recording} as audio/{group_id}.m4a.")
-
-
-def _raise_for_problems(bank: QuestionBank) -> None:
-    if problems := find_problems(bank):
-        raise InvalidContentError(problems)
 
 
 def _render_group(directory: Path, group_id: str, script: Script) -> None:

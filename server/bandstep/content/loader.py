@@ -2,7 +2,7 @@
 
 import json
 import shutil
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import asdict
 from pathlib import Path
 from statistics import mode
@@ -13,7 +13,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bandstep.content.bank import CONTENT_DIRECTORY, QuestionBank, get_audio_path
 from bandstep.content.checks.integrity import check_integrity
-from bandstep.content.errors import InvalidContentError
+from bandstep.content.errors import InvalidContentError, Problem
 from bandstep.content.format.groups import DrillContent
 from bandstep.content.format.lessons import StarterLesson
 from bandstep.content.models import AssessmentForm, ContentVersion, Course, Drill, Lesson
@@ -27,12 +27,15 @@ Row = Mapping[str, object]
 _STARTER_ID_NAMESPACE = UUID("6f1d5c0e-93b4-4a57-8f0a-2c7e4b9d1a63")
 
 
-def load_content(directory: Path = CONTENT_DIRECTORY) -> None:
-    """Store the question bank in directory, or raise InvalidContentError. The caller commits."""
+def load_content(
+    directory: Path = CONTENT_DIRECTORY,
+    check_bank: Callable[[QuestionBank], Iterable[Problem]] = check_integrity,
+) -> int:
+    """Read and store the bank in directory, or raise check_bank's problems."""
     bank = read_question_bank(directory)
-    if problems := list(check_integrity(bank)):
+    if problems := list(check_bank(bank)):
         raise InvalidContentError(problems)
-    store_question_bank(bank)
+    return store_question_bank(bank)
 
 
 def store_question_bank(bank: QuestionBank) -> int:

@@ -107,7 +107,10 @@ class Course(Base):
     is_retired: Mapped[bool] = mapped_column(default=False)
 
     lessons: Mapped[list[Lesson]] = relationship(
-        secondary="course_lessons", order_by="CourseLesson.position", viewonly=True
+        secondary="course_lessons",
+        secondaryjoin=lambda: (CourseLesson.lesson_id == Lesson.id) & ~Lesson.is_retired,
+        order_by="CourseLesson.position",
+        viewonly=True,
     )
 
 

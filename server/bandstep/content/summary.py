@@ -14,7 +14,7 @@ def format_summary(bank: QuestionBank) -> str:
     all_groups = [group for _path, group in bank.iterate_groups()]
     audio_seconds = [group.audio.duration_seconds for group in all_groups if group.audio]
     rows = [
-        ["Items", *(skill.name.title() for skill in Skill), "All"],
+        ["Items", *(skill.display_name for skill in Skill), "All"],
         *(_build_row(form.id, form.groups) for form in bank.forms),
         _build_row("drills", [drill.group for drill in bank.drills.values()]),
         _build_row("all", all_groups),

@@ -8,9 +8,9 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from bandstep.content.access import build_available_filter
 from bandstep.content.models import Drill, Lesson
 from bandstep.courses.classes import build_active_mentee_filter
-from bandstep.courses.lessons import build_readable_lesson_filter
 from bandstep.courses.mentor_tasks import select_visible_assignments
 from bandstep.courses.models import Task, TaskAssignment
 from bandstep.courses.school_dates import validate_upcoming_date
@@ -117,9 +117,7 @@ def _resolve_assignees(mentor: User, task_input: TaskInput) -> set[UUID]:
 def _validate_material(mentor: User, task_input: TaskInput) -> None:
     if task_input.lesson_id:
         is_assignable = exists().where(
-            Lesson.id == task_input.lesson_id,
-            build_readable_lesson_filter(mentor),
-            ~Lesson.is_retired,
+            Lesson.id == task_input.lesson_id, build_available_filter(mentor.school_id, Lesson)
         )
     else:
         is_assignable = exists().where(Drill.id == task_input.drill_id, ~Drill.is_retired)

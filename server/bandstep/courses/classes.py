@@ -1,12 +1,13 @@
-"""A class's courses, and a mentor's mentees in each class."""
+"""A user's classes, a mentor's mentees in each class, and a class's courses."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, or_, select, true
+from sqlalchemy import ColumnElement, delete, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 
+from bandstep.content.access import build_readable_filter
 from bandstep.content.models import Course
 from bandstep.courses.models import ClassCourse
 from bandstep.extensions import db
@@ -24,6 +25,12 @@ class MentorClass:
 def build_active_mentee_filter(mentor: User) -> ColumnElement[bool]:
     """Return a condition on User: mentor's current mentees whose accounts are enabled."""
     return build_visible_student_filter(mentor) & ~User.is_disabled
+
+
+def list_user_classes(user: User) -> Sequence[SchoolClass]:
+    """Return the classes that user is a member of, by name."""
+    statement = select(SchoolClass).join(ClassMembership).where(ClassMembership.user_id == user.id)
+    return db.session.scalars(statement.order_by(SchoolClass.name)).all()
 
 
 def list_mentor_classes(mentor: User) -> list[MentorClass]:
@@ -61,7 +68,7 @@ def _replace_class_courses(scope: ColumnElement[bool], selection: ColumnElement[
     pairs = (
         select(SchoolClass.id, Course.id)
         .join_from(SchoolClass, Course, true())
-        .where(or_(Course.school_id.is_(None), Course.school_id == SchoolClass.school_id))
+        .where(build_readable_filter(SchoolClass.school_id, Course))
         .where(scope, selection)
     )
     db.session.execute(

@@ -6,10 +6,11 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload, undefer
 
+from bandstep.content.access import build_available_filter, build_readable_filter
 from bandstep.content.models import Course, CourseLesson, Lesson
 from bandstep.courses.completion import complete_lesson_tasks
 from bandstep.courses.models import ClassCourse, LessonCompletion
@@ -46,14 +47,9 @@ def list_student_courses(student: User) -> list[CourseProgress]:
     return list(courses.values())
 
 
-def build_readable_lesson_filter(user: User) -> ColumnElement[bool]:
-    """Return a condition on Lesson: the starter lessons and those of user's school."""
-    return or_(Lesson.school_id.is_(None), Lesson.school_id == user.school_id)
-
-
 def list_assignable_lessons(mentor: User) -> Sequence[Lesson]:
     """Return the current lessons that mentor's school can read, by title."""
-    statement = select(Lesson).where(build_readable_lesson_filter(mentor), ~Lesson.is_retired)
+    statement = select(Lesson).where(build_available_filter(mentor.school_id, Lesson))
     return db.session.scalars(statement.order_by(Lesson.title)).all()
 
 
@@ -61,7 +57,7 @@ def load_lesson(user: User, lesson_id: UUID) -> LessonProgress:
     """Return a lesson with its blocks, or raise NotFoundError. A task can have a retired one."""
     statement = (
         select(Lesson, _IS_DONE)
-        .where(Lesson.id == lesson_id, build_readable_lesson_filter(user))
+        .where(Lesson.id == lesson_id, build_readable_filter(user.school_id, Lesson))
         .options(undefer(Lesson.serialized_blocks), joinedload(Lesson.drill))
     )
     row = db.session.execute(statement, {"user_id": user.id}).one_or_none()

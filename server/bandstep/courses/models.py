@@ -2,9 +2,10 @@ from datetime import UTC, date, datetime, time
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, or_, select
+from sqlalchemy import CheckConstraint, ForeignKey, Index, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
+from bandstep.content.access import build_readable_filter
 from bandstep.content.models import Course, CourseLesson, Drill, Lesson
 from bandstep.database import CreationTime, SchoolForeignKey, UserForeignKey, UuidPrimaryKey
 from bandstep.extensions import Base
@@ -70,10 +71,7 @@ class Task(Base):
     course_id: Mapped[UUID | None] = column_property(
         select(Course.id)
         .join_from(Course, CourseLesson)
-        .where(
-            CourseLesson.lesson_id == lesson_id,
-            or_(Course.school_id.is_(None), Course.school_id == school_id),
-        )
+        .where(CourseLesson.lesson_id == lesson_id, build_readable_filter(school_id, Course))
         .order_by(Course.school_id.nulls_last(), Course.id)
         .limit(1)
         .correlate_except(Course, CourseLesson)

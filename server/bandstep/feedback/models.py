@@ -1,18 +1,13 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Any
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from bandstep.attempts.models import Attempt
+from bandstep.attempts.models import Attempt, AttemptPrimaryKey
 from bandstep.database import CreationTime, UserForeignKey
 from bandstep.extensions import Base
-
-AttemptPrimaryKey = Annotated[
-    UUID, mapped_column(ForeignKey("attempts.id", ondelete="CASCADE"), primary_key=True)
-]
 
 
 class FeedbackStep(StrEnum):

@@ -5,12 +5,10 @@ from dataclasses import dataclass
 from datetime import date
 from typing import TypedDict
 
-from sqlalchemy import select
-
+from bandstep.courses.classes import list_user_classes
 from bandstep.courses.school_dates import validate_upcoming_date
 from bandstep.cycles.service import Cycle, load_current_cycle
-from bandstep.extensions import db
-from bandstep.schools.models import ClassMembership, SchoolClass, User
+from bandstep.schools.models import User
 
 
 class MenteeChanges(TypedDict, total=False):
@@ -27,12 +25,7 @@ class Mentee:
 
 def load_mentee(student: User) -> Mentee:
     """Return student with their classes and open cycle."""
-    class_names = db.session.scalars(
-        select(SchoolClass.name)
-        .join(ClassMembership)
-        .where(ClassMembership.user_id == student.id)
-        .order_by(SchoolClass.name)
-    ).all()
+    class_names = [school_class.name for school_class in list_user_classes(student)]
     return Mentee(student, class_names, load_current_cycle(student))
 
 

@@ -39,7 +39,7 @@ class MissionProgress:
 
     @property
     def title(self) -> str:
-        return f"{self.skill.name.title()} {self.current_band:.1f} → {self.target_band_step:.1f}"
+        return f"{self.skill.display_name} {self.current_band:.1f} → {self.target_band_step:.1f}"
 
     @property
     def drill_ids(self) -> list[str]:

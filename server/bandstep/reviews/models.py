@@ -3,9 +3,9 @@ from typing import Any
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from bandstep.attempts.models import AttemptPrimaryKey
 from bandstep.database import CreationTime, UserForeignKey, UuidPrimaryKey
 from bandstep.extensions import Base
-from bandstep.feedback.models import AttemptPrimaryKey
 
 
 class ReviewDraft(Base):

@@ -10,6 +10,7 @@ from bandstep.scoring.criteria import CRITERIA_PER_SKILL
 MIN_BAND = 1.0
 MAX_BAND = 9.0
 HALF_BAND = 0.5
+BANDS = [half_bands / 2 for half_bands in range(int(MIN_BAND * 2), int(MAX_BAND * 2) + 1)]
 
 _BAND_GRID = [tenths / 10 for tenths in range(10, 96)]
 

@@ -17,6 +17,10 @@ class Skill(StrEnum):
         return _CRITERIA_BY_SKILL[self]
 
     @property
+    def display_name(self) -> str:
+        return self.name.title()
+
+    @property
     def is_productive(self) -> bool:
         return self in (Skill.WRITING, Skill.SPEAKING)
 

@@ -28,9 +28,9 @@ def test_renamed_class_keeps_its_members(console, class_path):
 
 
 def test_ticked_accounts_join_the_class(console, class_path, school):
-    newcomer = create_student(school, "Yui Sato")
+    new_student = create_student(school, "Yui Sato")
 
-    text = read_text(console.submit(f"{class_path}/members", user_id=newcomer.id))
+    text = read_text(console.submit(f"{class_path}/members", user_id=new_student.id))
 
     assert "Yui Sato" in text
     assert "1–2 of 2" in text

@@ -3,12 +3,16 @@ from uuid import UUID
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
+from sqlalchemy import select
 
 from bandstep.admin.lessons.markup import format_markup, parse_markup
 from bandstep.admin.text import normalize_lines
 from bandstep.content.loader import derive_starter_id
+from bandstep.content.models import Course, Lesson
+from bandstep.extensions import db
 from dev.factories.courses import LESSON_ID, assign_task
 from dev.factories.schools import create_class
+from tests.support.classroom import update_record
 
 STARTER_COURSE_ID = derive_starter_id("academic-writing")
 LESSON_TEXT = """# Plan
@@ -120,3 +124,17 @@ def test_deleted_lesson_keeps_its_tasks(console, lesson_id, mentor, student, stu
 )
 def test_starter_content_cannot_be_changed(console, path):
     assert console.submit(f"/admin/{path}", title="Ours", minutes=5, text="Ours").status_code == 404
+
+
+def test_retired_lesson_is_neither_listed_nor_counted(console, course_path, lesson_id):
+    update_record(db.session.get_one(Lesson, UUID(lesson_id)), is_retired=True)
+
+    assert "Planning" not in console.read_page(course_path)
+    assert "Exam week 1 lesson" in console.read_page("/admin/courses")
+
+
+def test_retired_course_is_not_counted_for_its_class(console, course_path):
+    course = db.session.scalars(select(Course).filter_by(title="Exam week")).one()
+    update_record(course, is_retired=True)
+
+    assert "Evening 1 No course" in console.read_page("/admin/classes")

@@ -5,7 +5,7 @@ import pytest
 from dev.factories.cycles import advance_to_cycle
 from dev.factories.rosters import build_roster_csv, import_roster
 from dev.factories.schools import create_class, create_student
-from tests.support.queries import count_queries
+from tests.support.queries import count_read_queries
 
 LIST_PATHS = [
     "",
@@ -29,10 +29,7 @@ def test_page_opens_for_an_empty_school(console, path):
 
 def test_query_counts_do_not_depend_on_the_number_of_rows(console, administrator, school, student):
     def count_page_queries():
-        return {
-            path: count_queries(lambda path=path: console.get(f"/admin/{path}"))
-            for path in LIST_PATHS
-        }
+        return {path: count_read_queries(console, f"/admin/{path}") for path in LIST_PATHS}
 
     create_class(school, [student])
     expected_counts = count_page_queries()

@@ -29,6 +29,17 @@ CSV_VARIANTS = {
     "header spellings": CLEAN_CSV.replace(
         HEADER, "Student ID *,FULL NAME,Role,Group,Teacher,Target (4-9),Exam-Date"
     ),
+    "possessive headers": CLEAN_CSV.replace(
+        HEADER, "Student’s ID,Student's name,Role,Class,Teacher's name,Target IELTS,Date of test"
+    ),
+    "line breaks in headers": CLEAN_CSV.replace(",", ";").replace(
+        "username;name", '"Student\nID";"Full\nname"'
+    ),
+    "a parent's columns": (
+        f"Name (parent),Email [guardian],{HEADER}\n,,{MENTOR_ROW}\n"
+        f"Trần Lan,lan@harbour.example,{STUDENT_ROW}"
+    ),
+    "date to be announced": CLEAN_CSV.replace(",,,", ",,,TBA"),
     "value spellings": CLEAN_CSV.replace("Walsh,mentor", "Walsh,Teacher").replace(
         "emma,6.5", "EMMA,Band ６.５"
     ),
@@ -108,6 +119,45 @@ def test_workbook_numbers_and_dates_are_read_as_shown():
     sheet["A3"].number_format = "00000"
 
     assert parse_workbook(workbook) == parse_csv(CLEAN_CSV)
+
+
+def test_merged_cell_applies_to_each_row_that_it_spans():
+    workbook = build_workbook(
+        Intake=["username,name,class", "ann,Ann,Evening", "", "bo,Bo", "cy,Cy"]
+    )
+    workbook["Intake"].merge_cells("C2:C4")
+
+    roster = parse_workbook(workbook)
+
+    assert [account.class_names for account in roster.accounts] == [("Evening",), ("Evening",), ()]
+    assert roster.problems == []
+
+
+def test_header_in_two_merged_rows_is_read():
+    workbook = build_workbook(Intake=["Username,Name,IELTS", ",,Target,Test date", "ann,Ann,7"])
+    for cell_range in ("A1:A2", "B1:B2", "C1:D1"):
+        workbook["Intake"].merge_cells(cell_range)
+
+    assert parse_workbook(workbook).accounts[0].target_band == 7.0
+
+
+def test_student_number_that_the_spreadsheet_has_rounded_is_an_error():
+    workbook = build_workbook(Intake=["username,name", ",Ann"])
+    workbook["Intake"]["A2"] = 2.02701010001234e17
+
+    assert list_problem_cells(parse_workbook(workbook)) == [(2, "Username (A)")]
+
+
+def test_full_width_semicolon_separates_classes():
+    roster = parse_csv("username,name,class\nann,Ann,Evening；Morning")
+
+    assert roster.accounts[0].class_names == ("Evening", "Morning")
+
+
+def test_email_address_with_an_accent_is_an_error():
+    roster = parse_csv("username,name,email\nthao,Thảo,thảo@harbour.example")
+
+    assert list_problem_cells(roster) == [(2, "Email (C)")]
 
 
 def test_visible_sheets_with_a_header_are_combined():

@@ -182,3 +182,12 @@ def test_filled_template_is_read(console):
     text = read_text(console.upload_roster(file.getvalue(), "roster.xlsx"))
 
     assert "2 Yui 007 Student Evening – 7.0 4 Mar 2027 yui@example.com" in text
+
+
+def test_importing_the_progress_export_changes_nothing(console, school, student):
+    create_class(school, [student], "Evening")
+    create_class(school, [student], "Morning")
+
+    page = console.upload_roster(console.get("/admin/progress-export").data, "progress.xlsx")
+
+    assert "There is nothing to import." in read_text(page)

@@ -24,7 +24,7 @@ def attempt(student, ai_client):
     return submit_consented_essay(student)
 
 
-def run_hourly(attempt, run_count):
+def run_steps_hourly(attempt, run_count):
     for hour in range(run_count):
         with time_machine.travel(timedelta(hours=hour)), suppress(MemoryError):
             run_due_steps(attempt)
@@ -72,7 +72,7 @@ def test_failing_step_runs_a_bounded_number_of_times(
 ):
     ai_client.error = error
 
-    run_hourly(attempt, run_count=5)
+    run_steps_hourly(attempt, run_count=5)
 
     assert len(ai_client.read_calls()) == expected_call_count
     with time_machine.travel(timedelta(hours=6)):

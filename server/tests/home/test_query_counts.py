@@ -2,7 +2,7 @@ from bandstep.scoring.criteria import Skill
 from dev.factories.assessments import complete_assessment, get_productive_attempt
 from dev.factories.attempts import complete_drill, rate_attempt
 from dev.factories.cycles import backdate_practice
-from tests.support.queries import count_queries
+from tests.support.queries import count_read_queries
 
 READ_PATHS = [
     "/attempts",
@@ -25,11 +25,6 @@ def complete_cycle(student, client):
         complete_drill(student, mission["nextDrillId"], correct_count=5)
     backdate_practice(student, 8)
     return assessment
-
-
-def count_read_queries(client, url):
-    assert client.get(url).status_code == 200
-    return count_queries(lambda: client.get(url))
 
 
 def count_queries_by_path(client, assessment):

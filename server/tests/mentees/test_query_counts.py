@@ -2,7 +2,7 @@ from dev.factories.attempts import KEYED_DRILL_ID, complete_drill
 from dev.factories.courses import LESSON_ID, assign_courses, assign_task, complete_lesson
 from dev.factories.cycles import advance_to_cycle
 from dev.factories.schools import create_class, create_student
-from tests.support.queries import count_queries
+from tests.support.queries import count_read_queries
 
 
 def add_class(mentor, students, course_slug):
@@ -15,11 +15,6 @@ def add_class(mentor, students, course_slug):
         complete_lesson(student)
         complete_drill(student, KEYED_DRILL_ID)
     return assign_task(mentor, students)
-
-
-def count_read_queries(client, path):
-    assert client.get(path).status_code == 200
-    return count_queries(lambda: client.get(path))
 
 
 def test_query_counts_do_not_depend_on_row_counts(

@@ -13,8 +13,8 @@ EIGHT_IN_SEOUL = datetime(2025, 3, 9, 23, tzinfo=UTC)
 
 @pytest.fixture(autouse=True)
 def clock():
-    with time_machine.travel(EIGHT_IN_SEOUL, tick=False) as traveller:
-        yield traveller
+    with time_machine.travel(EIGHT_IN_SEOUL, tick=False) as frozen_clock:
+        yield frozen_clock
 
 
 @pytest.fixture

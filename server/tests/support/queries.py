@@ -16,3 +16,9 @@ def count_queries(action):
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
     return len(statements)
+
+
+def count_read_queries(client, path):
+    """Return the statement count of a second GET, after the first has filled the caches."""
+    assert client.get(path).status_code == 200
+    return count_queries(lambda: client.get(path))

@@ -11,11 +11,11 @@ from email_validator import EmailNotValidError, validate_email
 from bandstep.admin.text import quote_text
 from bandstep.schools.identifiers import normalize_username
 from bandstep.schools.models import MIN_TARGET_BAND, Role
-from bandstep.scoring.bands import MAX_BAND
+from bandstep.scoring.bands import BANDS, MAX_BAND
 
 MAX_NAME_LENGTH = 100
 MAX_USERNAME_LENGTH = 64
-TARGET_BANDS = [step / 2 for step in range(int(MIN_TARGET_BAND * 2), int(MAX_BAND * 2) + 1)]
+TARGET_BANDS = [band for band in BANDS if band >= MIN_TARGET_BAND]
 
 _USERNAME_PATTERN = re.compile(rf"\w[\w.@-]{{0,{MAX_USERNAME_LENGTH - 1}}}")
 _BAND_PATTERN = re.compile(r"(?:band |ielts )?(\d{1,2}(?:[.,]\d+)?(?:e\+0+)?)", re.IGNORECASE)
@@ -46,8 +46,9 @@ def parse_name(text: str) -> str:
 
 
 def parse_email(text: str) -> str:
+    """Refuse a local part that is not ASCII, because send_mail cannot deliver to it."""
     try:
-        return validate_email(text, check_deliverability=False).normalized
+        return validate_email(text, allow_smtputf8=False, check_deliverability=False).normalized
     except EmailNotValidError as error:
         raise ValueError(f"{quote_text(text)} is not an email address.") from error
 

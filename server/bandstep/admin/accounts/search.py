@@ -21,13 +21,15 @@ IS_ACTIVE_MENTOR = and_(User.role == Role.MENTOR, ~User.is_disabled)
 _MAX_SEARCH_WORD_COUNT = 8
 _CONDITION_BY_STATUS = {"active": ~User.is_disabled, "disabled": User.is_disabled.is_(True)}
 
+
+def select_joined_class_names(separator: str) -> Select[str]:
+    """Return a subquery on User: the names of the user's classes in order, as one string."""
+    names = func.aggregate_strings(SchoolClass.name, separator).aggregate_order_by(SchoolClass.name)
+    return select(names).join(ClassMembership).where(ClassMembership.user_id == User.id)
+
+
 _Mentor = aliased(User)
 _MENTOR_NAME = select(_Mentor.display_name).where(_Mentor.id == User.mentor_id)
-_CLASS_NAMES = (
-    select(func.aggregate_strings(SchoolClass.name, ", ").aggregate_order_by(SchoolClass.name))
-    .join(ClassMembership)
-    .where(ClassMembership.user_id == User.id)
-)
 _ACCOUNT_STATEMENT = select(
     User.id,
     User.display_name,
@@ -36,7 +38,7 @@ _ACCOUNT_STATEMENT = select(
     User.is_disabled,
     User.target_band,
     _MENTOR_NAME.label("mentor_name"),
-    _CLASS_NAMES.label("class_names"),
+    select_joined_class_names(", ").label("class_names"),
 ).order_by(User.search_name, User.id)
 
 

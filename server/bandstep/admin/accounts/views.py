@@ -8,13 +8,14 @@ from bandstep.admin.accounts.forms import AccountForm, NewAccountForm
 from bandstep.admin.accounts.search import fetch_account_page, read_selected_ids
 from bandstep.admin.batches.resets import start_password_reset
 from bandstep.admin.batches.views import commit_batch
-from bandstep.admin.classes.service import insert_memberships, list_class_choices, list_user_classes
+from bandstep.admin.classes.service import insert_memberships, list_class_choices
 from bandstep.admin.forms import render_form
 from bandstep.admin.guard import get_administrator, get_school_id
 from bandstep.admin.pairings.service import list_mentee_ids
 from bandstep.admin.records import get_school_record
 from bandstep.admin.templating import build_query_string
 from bandstep.admin.text import format_count
+from bandstep.courses.classes import list_user_classes
 from bandstep.extensions import db
 from bandstep.schools.models import User
 

@@ -24,7 +24,7 @@ def record_change(
     )
 
 
-def select_entries(school_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_audit_entries(school_id: UUID) -> Select[*tuple[Any, ...]]:
     """Select the school's entries, newest first."""
     return (
         select(

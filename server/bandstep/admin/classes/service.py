@@ -9,6 +9,7 @@ from bandstep.admin.accounts.search import IS_ACTIVE_STUDENT, build_member_filte
 from bandstep.admin.administrators.models import Administrator
 from bandstep.admin.audit.service import record_change
 from bandstep.admin.text import format_count
+from bandstep.content.models import Course
 from bandstep.courses.models import ClassCourse
 from bandstep.extensions import db
 from bandstep.schools.models import ClassMembership, SchoolClass, User
@@ -17,7 +18,11 @@ from bandstep.schools.models import ClassMembership, SchoolClass, User
 def select_classes(school_id: UUID) -> Select[*tuple[Any, ...]]:
     """Select the school's classes by name, with their numbers of members and courses."""
     member_count = select(func.count()).where(ClassMembership.class_id == SchoolClass.id)
-    course_count = select(func.count()).where(ClassCourse.class_id == SchoolClass.id)
+    course_count = (
+        select(func.count())
+        .join_from(ClassCourse, Course)
+        .where(ClassCourse.class_id == SchoolClass.id, ~Course.is_retired)
+    )
     return select_class_names(school_id).add_columns(
         member_count.label("member_count"), course_count.label("course_count")
     )
@@ -26,11 +31,6 @@ def select_classes(school_id: UUID) -> Select[*tuple[Any, ...]]:
 def list_class_choices(school_id: UUID) -> Sequence[tuple[UUID, str]]:
     """Return the id and name of each of the school's classes."""
     return db.session.execute(select_class_names(school_id)).all()
-
-
-def list_user_classes(user: User) -> Sequence[SchoolClass]:
-    statement = select(SchoolClass).join(ClassMembership).where(ClassMembership.user_id == user.id)
-    return db.session.scalars(statement.order_by(SchoolClass.name)).all()
 
 
 def list_active_student_ids(school_class: SchoolClass) -> Sequence[UUID]:

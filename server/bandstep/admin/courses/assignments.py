@@ -8,7 +8,8 @@ from sqlalchemy import exists, select
 
 from bandstep.admin.administrators.models import Administrator
 from bandstep.admin.audit.service import record_change
-from bandstep.admin.courses.catalogue import build_available_filter
+from bandstep.admin.classes.service import select_class_names
+from bandstep.content.access import build_available_filter
 from bandstep.content.models import Course
 from bandstep.courses.classes import set_class_courses, set_course_classes
 from bandstep.courses.models import ClassCourse
@@ -40,11 +41,7 @@ def list_course_classes(school_id: UUID, course: Course) -> list[AssignmentOptio
     is_assigned = exists().where(
         ClassCourse.class_id == SchoolClass.id, ClassCourse.course_id == course.id
     )
-    rows = db.session.execute(
-        select(SchoolClass.id, SchoolClass.name, is_assigned)
-        .where(SchoolClass.school_id == school_id)
-        .order_by(SchoolClass.name)
-    )
+    rows = db.session.execute(select_class_names(school_id).add_columns(is_assigned))
     return [AssignmentOption(*row) for row in rows]
 
 

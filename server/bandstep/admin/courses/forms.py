@@ -10,6 +10,6 @@ class CourseForm(FlaskForm):
     title = LineField("Title", parse_name)
     skill = SelectField(
         "Skill",
-        choices=build_choices([(skill, skill.name.title()) for skill in Skill], "Several skills"),
+        choices=build_choices([(skill, skill.display_name) for skill in Skill], "Several skills"),
         coerce=allow_blank(Skill),
     )

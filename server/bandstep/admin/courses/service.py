@@ -5,7 +5,7 @@ from sqlalchemy import Select, func, select
 
 from bandstep.admin.administrators.models import Administrator
 from bandstep.admin.audit.service import record_change
-from bandstep.admin.courses.catalogue import build_available_filter
+from bandstep.content.access import build_available_filter
 from bandstep.content.models import Course, CourseLesson, Lesson
 from bandstep.content.service import set_course_lessons
 from bandstep.courses.models import ClassCourse
@@ -16,7 +16,11 @@ from bandstep.scoring.criteria import Skill
 
 def select_courses(school_id: UUID) -> Select[*tuple[Any, ...]]:
     """Select the school's own courses, then the starters, with their lesson and class counts."""
-    lesson_count = select(func.count()).where(CourseLesson.course_id == Course.id)
+    lesson_count = (
+        select(func.count())
+        .join_from(CourseLesson, Lesson)
+        .where(CourseLesson.course_id == Course.id, ~Lesson.is_retired)
+    )
     class_count = (
         select(func.count())
         .join_from(ClassCourse, SchoolClass)

@@ -7,13 +7,12 @@ from flask.typing import ResponseReturnValue
 from bandstep.admin.administrators.models import Administrator
 from bandstep.admin.courses import service
 from bandstep.admin.courses.assignments import assign_course_classes, list_course_classes
-from bandstep.admin.courses.catalogue import get_available_record
 from bandstep.admin.courses.forms import CourseForm
 from bandstep.admin.forms import render_form
 from bandstep.admin.guard import get_administrator, get_school_id
 from bandstep.admin.lessons.service import list_addable_lessons
 from bandstep.admin.paging import fetch_table_page
-from bandstep.admin.records import get_school_record
+from bandstep.admin.records import get_available_record, get_school_record
 from bandstep.content.models import Course, Lesson
 from bandstep.extensions import db
 

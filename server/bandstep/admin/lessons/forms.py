@@ -26,7 +26,10 @@ class LessonForm(FlaskForm):
     criterion = SelectField(
         "Criterion",
         choices=build_choices(
-            [(item, f"{item.skill.name.title()}: {item.display_name}") for item in Criterion],
+            [
+                (criterion, f"{criterion.skill.display_name}: {criterion.display_name}")
+                for criterion in Criterion
+            ],
             "General",
         ),
         coerce=allow_blank(Criterion),
@@ -50,7 +53,7 @@ class LessonForm(FlaskForm):
         saved_values = {"obj": lesson, "text": format_markup(lesson.blocks)} if lesson.id else {}
         super().__init__(**saved_values)
         self.drill_id.choices = [SelectChoice("", "No drill")] + [
-            SelectChoice(drill_id, f"{title} (band {band:g})", optgroup=skill.name.title())
+            SelectChoice(drill_id, f"{title} (band {band:g})", optgroup=skill.display_name)
             for drill_id, title, skill, band in list_linkable_drills(lesson.drill_id)
         ]
 

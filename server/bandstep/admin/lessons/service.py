@@ -6,7 +6,7 @@ from sqlalchemy import Select, delete, select
 
 from bandstep.admin.administrators.models import Administrator
 from bandstep.admin.audit.service import record_change
-from bandstep.admin.courses.catalogue import build_available_filter
+from bandstep.content.access import build_available_filter
 from bandstep.content.format.lessons import LessonBlock
 from bandstep.content.models import Course, CourseLesson, Drill, Lesson
 from bandstep.extensions import db

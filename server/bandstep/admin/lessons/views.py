@@ -3,13 +3,12 @@ from uuid import UUID
 from flask import Blueprint, flash, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 
-from bandstep.admin.courses.catalogue import get_available_record
 from bandstep.admin.forms import render_form
 from bandstep.admin.guard import get_administrator, get_school_id
 from bandstep.admin.lessons import service
 from bandstep.admin.lessons.forms import LessonForm
 from bandstep.admin.paging import fetch_table_page
-from bandstep.admin.records import get_school_record
+from bandstep.admin.records import get_available_record, get_school_record
 from bandstep.content.models import Lesson
 from bandstep.extensions import db
 

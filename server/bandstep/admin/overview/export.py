@@ -1,7 +1,8 @@
-"""The progress workbook: one row per enabled student."""
+"""The progress workbook: one row per enabled student. It can be imported as a roster."""
 
-from bandstep.admin.accounts.search import select_accounts
+from bandstep.admin.accounts.search import select_accounts, select_joined_class_names
 from bandstep.admin.overview.progress import PROGRESS
+from bandstep.admin.roster.columns import CLASS_SEPARATOR
 from bandstep.admin.workbooks import CellValue
 from bandstep.extensions import db
 from bandstep.reviews.queue import count_waiting_attempts
@@ -29,11 +30,12 @@ def list_progress_rows(school: School) -> list[list[CellValue]]:
     is_in_school = User.school_id == school.id
     review_counts = count_waiting_attempts(is_in_school)
     statement = select_accounts(is_in_school).join(PROGRESS, PROGRESS.c.student_id == User.id)
+    class_names = select_joined_class_names(f"{CLASS_SEPARATOR} ").label("roster_class_names")
     return [
         [
             row.username,
             row.display_name,
-            row.class_names,
+            row.roster_class_names,
             row.mentor_name,
             row.stage,
             row.cycle_number,
@@ -45,5 +47,5 @@ def list_progress_rows(school: School) -> list[list[CellValue]]:
             row.last_activity_at and row.last_activity_at.astimezone(school.zone_info).date(),
             review_counts[row.id],
         ]
-        for row in db.session.execute(statement.add_columns(User.test_date, PROGRESS))
+        for row in db.session.execute(statement.add_columns(class_names, User.test_date, PROGRESS))
     ]

@@ -31,10 +31,10 @@ def export_student(administrator: Administrator, student: User) -> IO[bytes]:
 
 
 def erase_student(administrator: Administrator, student: User) -> None:
-    """Delete student's account, every row that hangs from it, and the recordings.
+    """Delete student's account, every row that references it, and the recordings.
 
-    The files go before the commit, so a failure leaves an account that can be erased again
-    instead of recordings that belong to nobody.
+    The files are deleted before the commit, so a failure leaves an account that can be erased
+    again instead of recordings that belong to nobody.
     """
     recording_directory = get_recording_directory(student.id)
     discard_previews_of_user(student)

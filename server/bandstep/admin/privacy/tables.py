@@ -1,4 +1,4 @@
-"""The tables that hold a student's data. A test fails if one that hangs from users is missing."""
+"""The tables that hold a student's data. A test fails if one that references users is missing."""
 
 from sqlalchemy import ColumnElement, bindparam, select
 

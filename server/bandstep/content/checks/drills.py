@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from math import floor
 
 from bandstep.content.bank import QuestionBank
+from bandstep.content.checks.groups import check_item_skills
 from bandstep.content.errors import Problem
 from bandstep.scoring.criteria import Criterion
 
@@ -16,9 +17,7 @@ def check_drill_files(bank: QuestionBank) -> Iterator[Problem]:
         expected_path = f"drills/{drill.skill.name.lower()}/{drill.id}.yaml"
         if path != expected_path:
             yield Problem(path, drill.id, f"The file's path must be {expected_path}.")
-        for item in drill.group.items:
-            if item.skill is not drill.skill:
-                yield Problem(path, item.id, f"The item belongs to {item.skill.name.title()}.")
+        yield from check_item_skills(path, drill.group.items, drill.skill)
 
 
 def check_band_coverage(bank: QuestionBank) -> Iterator[Problem]:

@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Hashable, Iterator
 
 from bandstep.content.bank import QuestionBank, get_section_path
+from bandstep.content.checks.groups import check_item_skills
 from bandstep.content.errors import Problem
 from bandstep.content.format.groups import FormSection, ItemGroup
 from bandstep.content.format.items import ProductiveItem
@@ -36,9 +37,7 @@ def check_form_reuse(bank: QuestionBank) -> Iterator[Problem]:
 
 def _check_item_counts(path: str, section: FormSection) -> Iterator[Problem]:
     items = [item for group in section.groups for item in group.items]
-    for item in items:
-        if item.skill is not section.skill:
-            yield Problem(path, item.id, f"The item belongs to {item.skill.name.title()}.")
+    yield from check_item_skills(path, items, section.skill)
     counts = Counter(item.criterion for item in section.keyed_items)
     item_counts = [counts[criterion] for criterion in section.skill.criteria]
     if len(set(item_counts)) > 1 or 0 in item_counts:

@@ -1,12 +1,13 @@
 """Rules for one item group."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 
 from bandstep.content.bank import QuestionBank
 from bandstep.content.checks.items import check_item
 from bandstep.content.errors import Problem
 from bandstep.content.format.groups import ItemGroup
+from bandstep.content.format.items import Item
 from bandstep.scoring.criteria import Skill
 from bandstep.scoring.words import count_words
 
@@ -26,6 +27,13 @@ def check_groups(bank: QuestionBank) -> Iterator[Problem]:
             yield from (Problem(path, group.id, cause) for cause in check(group))
         for item in group.items:
             yield from (Problem(path, item.id, cause) for cause in check_item(item, group))
+
+
+def check_item_skills(path: str, items: Iterable[Item], skill: Skill) -> Iterator[Problem]:
+    """Yield each of items that does not belong to skill."""
+    for item in items:
+        if item.skill is not skill:
+            yield Problem(path, item.id, f"The item belongs to {item.skill.display_name}.")
 
 
 def _check_structure(group: ItemGroup) -> Iterator[str]:

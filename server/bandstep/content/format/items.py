@@ -101,10 +101,6 @@ class KeyedItem(_BaseItem):
         """The number of answers that a student gives. Each is worth one mark."""
         return len(self.answer_key) if self.options else 1
 
-    @property
-    def correct_options(self) -> tuple[Option, ...]:
-        return tuple(option for option in self.options if option.letter in self.answer_key)
-
 
 @dataclass(frozen=True)
 class ProductiveItem(_BaseItem):

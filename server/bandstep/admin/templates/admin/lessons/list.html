@@ -10,7 +10,7 @@
     {% if page.items %}
       {% call(row) tables.paged_table("Lessons", ["Lesson", "Skill", "Source"], page) %}
         <td>{{ ui.lesson_item(row.Lesson) }}</td>
-        <td>{{ row.Lesson.criterion.skill.name|title if row.Lesson.criterion else "–" }}</td>
+        <td>{{ row.Lesson.criterion.skill.display_name if row.Lesson.criterion else "–" }}</td>
         <td>{{ ui.owner_badge(row.Lesson) }}</td>
       {% endcall %}
     {% else %}

@@ -36,8 +36,8 @@
   <a class="button {{ variant }}" href="{{ url }}">{{ icon(icon_name) if icon_name }}{{ label }}</a>
 {%- endmacro %}
 
-{% macro linked_item(picture, label, url, caption=none) -%}
-  <div class="media">{{ picture }}<div><a href="{{ url }}">{{ label }}</a>{% if caption %} <p class="caption">{{ caption }}</p>{% endif %}</div></div>
+{% macro linked_item(thumbnail, label, url, caption=none) -%}
+  <div class="media">{{ thumbnail }}<div><a href="{{ url }}">{{ label }}</a>{% if caption %} <p class="caption">{{ caption }}</p>{% endif %}</div></div>
 {%- endmacro %}
 
 {% macro person(user) -%}
