@@ -9,6 +9,7 @@ from bandstep.assessments.service import select_latest_assessments
 from bandstep.content.loader import derive_starter_id
 from bandstep.extensions import db
 from bandstep.schools.models import Role, School, SchoolClass, User
+from dev.factories.answers import SAMPLE_DIRECTORY
 from dev.factories.attempts import complete_drill, submit_essay
 from dev.factories.chat import create_conversation, get_channel, mark_read, send_text
 from dev.factories.courses import LESSON_ID, assign_courses, assign_task, complete_lesson
@@ -24,6 +25,7 @@ from dev.factories.schools import create_class
 EVENING_CLASS_SIZE = 7
 READING_DRILL_ID = "reading-birdsong-in-the-city"
 LISTENING_DRILL_ID = "listening-library-tour"
+ADVANCED_ESSAY = (SAMPLE_DIRECTORY / "advanced-essay.txt").read_text(encoding="utf-8").strip()
 
 # The hours since the last message, and the texts. The student writes first, then they alternate.
 _CONVERSATIONS = {
@@ -52,11 +54,11 @@ def seed_feedback(users: Mapping[str, User]) -> None:
     create_reusable_comments(users["emma.walsh"])
     with time_machine.travel(timedelta(hours=-22)):
         create_reviewed_recording(users["linh.tran"])
-        request_review(create_ai_rated_essay(users["wei.chen"]))
+        request_review(create_ai_rated_essay(users["lucas.oliveira"]))
     with time_machine.travel(timedelta(hours=-2)):
         create_reviewed_essay(users["linh.tran"])
         create_analyzed_recording(users["yui.sato"])
-        submit_essay(users["priya.nair"])
+        submit_essay(users["priya.nair"], ADVANCED_ESSAY)
 
 
 def seed_classes(school: School, users: Mapping[str, User]) -> None:

@@ -2,27 +2,21 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from itertools import cycle
 
 import time_machine
 
-from bandstep.assessments.models import Assessment
 from bandstep.courses.school_dates import get_school_date
 from bandstep.missions.service import list_missions
 from bandstep.schools.identifiers import normalize_search_text
 from bandstep.schools.models import School, User
-from bandstep.scoring.criteria import Skill
-from dev.factories.assessments import complete_assessment, get_productive_attempt
-from dev.factories.attempts import rate_attempt, submit_keyed_drill
+from dev.factories.attempts import submit_keyed_drill
 from dev.factories.cycles import CYCLE_DAYS
 from dev.factories.schools import create_mentor, create_student
+from dev.seed.assessments import review_assessment, seed_assessment
 
-# A student's band in each skill, and a mentor's band for each criterion, relative to their level.
-_SKILL_OFFSETS = {Skill.LISTENING: 0.5, Skill.READING: 0.5, Skill.WRITING: -0.5, Skill.SPEAKING: 0}
-_RATING_OFFSETS = {Skill.WRITING: (0, 0, -1, -0.5), Skill.SPEAKING: (-0.5, 0, 0, 0.5)}
-_RATING_COMMENTS = {
-    Skill.WRITING: "Your position is clear. Next, replace each general word with a precise one.",
-    Skill.SPEAKING: "You are easy to understand. Keep going with a reason and an example.",
-}
+_ACCOUNT_AGE = timedelta(weeks=7)
+_DRILL_SCORE_FRACTIONS = (0.65, 0.8, 0.9, 0.75, 1.0)
 
 
 @dataclass(frozen=True)
@@ -70,34 +64,32 @@ def seed_users(school: School) -> dict[str, User]:
             target_band=profile.target_band,
             test_date=get_school_date(school) + timedelta(weeks=9 + index % 4),
         )
-        _seed_cycles(student, profile)
+        _seed_cycles(student, profile, variant=index)
         users[student.username] = student
+    for user in users.values():
+        user.created_at -= _ACCOUNT_AGE
     return users
 
 
-def _seed_cycles(student: User, profile: StudentProfile) -> None:
+def _seed_cycles(student: User, profile: StudentProfile, variant: int) -> None:
     for number, level in enumerate(profile.levels, start=1):
         later_cycle_count = len(profile.levels) - number
         age = timedelta(days=profile.day + later_cycle_count * CYCLE_DAYS, hours=3)
         practice_duration = timedelta(days=CYCLE_DAYS) if later_cycle_count else age
         with time_machine.travel(-age) as clock:
-            abilities = {skill: level + offset for skill, offset in _SKILL_OFFSETS.items()}
-            assessment = complete_assessment(student, abilities)
+            assessment = seed_assessment(student, level, variant)
             if later_cycle_count or profile.is_latest_reviewed:
-                _review_assessment(assessment, level)
+                review_assessment(assessment, level, variant)
             for drill_id, correct_count in _plan_drills(student)[: profile.drills_per_cycle]:
                 clock.shift(practice_duration / (profile.drills_per_cycle + 1))
                 submit_keyed_drill(student, drill_id, correct_count)
 
 
-def _review_assessment(assessment: Assessment, level: float) -> None:
-    for skill, offsets in _RATING_OFFSETS.items():
-        bands = [level + offset for offset in offsets]
-        attempt = get_productive_attempt(assessment, skill)
-        rate_attempt(attempt, bands, comment=_RATING_COMMENTS[skill])
-
-
 def _plan_drills(student: User) -> list[tuple[str, int]]:
     """Return the first keyed drills of student's missions, with how many items to get right."""
     drills = [entry.drill for mission in list_missions(student) for entry in mission.drills[:2]]
-    return [(drill.id, drill.item_count * 4 // 5) for drill in drills if not drill.is_productive]
+    return [
+        (drill.id, int(drill.item_count * fraction))
+        for drill, fraction in zip(drills, cycle(_DRILL_SCORE_FRACTIONS))
+        if not drill.is_productive
+    ]
