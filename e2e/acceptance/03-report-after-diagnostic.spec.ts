@@ -28,6 +28,8 @@ async function completeSection(app: AppDriver, { skill, keyedGroupCount, givePro
     await app.getButton('Not now').click();
     await completeGroup(app, giveProductiveAnswer);
   }
+  // The two-second recording is short enough to need confirmation.
+  if (skill === 'S') await app.getButton('Finish anyway').click();
   await app.getButton('Continue').click();
 }
 

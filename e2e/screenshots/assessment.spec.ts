@@ -91,6 +91,7 @@ test('Speaking', async ({ app, page }) => {
   await captureScreen(page, 'assessment-speaking-recorded');
 
   await finishGroup(app);
+  await app.getButton(app.t('player.incomplete.confirm')).click();
   await captureWhenShown(app, 'assessment.sectionComplete.message', 'section-complete');
   await app.getButton(app.t('common.continue')).click();
   await captureWhenShown(app, 'assessment.overview.ready', 'ready');

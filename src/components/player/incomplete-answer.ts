@@ -1,4 +1,5 @@
 import type { Item, ItemGroup } from '@/api';
+import { formatDuration } from '@/domain/duration';
 import {
   findProductiveItem,
   getAnswerValues,
@@ -7,6 +8,9 @@ import {
 } from '@/domain/group-draft';
 import { countWords } from '@/domain/words';
 import type { Translate } from '@/lib/i18n';
+
+/** The server caps the provisional bands of a recording under this fraction of its time. */
+const MIN_SPEAKING_TIME_FRACTION = 0.25;
 
 /** Returns what to confirm before submitting, or null if the answer is complete. */
 export function describeIncompleteAnswer(
@@ -18,11 +22,25 @@ export function describeIncompleteAnswer(
   const productiveItem = findProductiveItem(group);
   if (!productiveItem) return describeIncompleteItems(t, group.items, draft);
   if (!isItemAnswered(productiveItem, draft)) return t('player.incomplete.noAnswer');
+  if (!isTimed) return null;
 
-  const wordCount = countWords(draft.text);
-  const minimum = productiveItem.minWordCount ?? 0;
-  if (!isTimed || wordCount >= minimum) return null;
-  return t('player.incomplete.shortEssay', { wordCount, minimum });
+  return draft.recording
+    ? describeShortRecording(t, productiveItem, draft.recording.durationSeconds)
+    : describeShortEssay(t, productiveItem, countWords(draft.text));
+}
+
+function describeShortEssay(t: Translate, item: Item, wordCount: number): string | null {
+  const minimum = item.minWordCount ?? 0;
+  return wordCount < minimum ? t('player.incomplete.shortEssay', { wordCount, minimum }) : null;
+}
+
+function describeShortRecording(t: Translate, item: Item, durationSeconds: number): string | null {
+  const minimumSeconds = (item.speakingTime?.speakingSeconds ?? 0) * MIN_SPEAKING_TIME_FRACTION;
+  if (durationSeconds >= minimumSeconds) return null;
+  return t('player.incomplete.shortRecording', {
+    duration: formatDuration(durationSeconds),
+    minimum: formatDuration(minimumSeconds),
+  });
 }
 
 function describeIncompleteItems(t: Translate, items: Item[], draft: GroupDraft): string | null {
