@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAttemptSummary } from '@test/factories/attempts';
 import { buildTask } from '@test/factories/classroom';
 import { buildDrillSummary, buildMission } from '@test/factories/drills';
 import {
@@ -166,4 +167,20 @@ describe('the reminder invitation', () => {
 
     expect(screen.queryByText('Stay on track')).toBeNull();
   });
+});
+
+test('recent feedback lists only the reviewed answers of the last seven days', async () => {
+  const phone = new FakePhone();
+  const essay = { isProductive: true, score: null, band: 6 };
+  const items = [
+    { id: 'keyed', title: 'Answer A' },
+    { ...essay, id: 'pending', title: 'Answer B', status: 'feedback_pending' as const },
+    { ...essay, id: 'reviewed', title: 'Answer C' },
+    { ...essay, id: 'old', title: 'Answer D', createdAt: '2027-01-02T02:00:00Z' },
+  ].map(buildAttemptSummary);
+  phone.api.setResponse('GET /attempts', { items, nextCursor: null });
+
+  await openHome(buildHome(), phone);
+
+  expect(await screen.findByText(/^Answer [A-D]$/)).toHaveTextContent('Answer C');
 });

@@ -9,6 +9,7 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeSkeleton } from '@/components/home/HomeSkeleton';
 import { NextActionHero } from '@/components/home/NextActionHero';
 import { OpenTasks } from '@/components/home/OpenTasks';
+import { RecentFeedback } from '@/components/home/RecentFeedback';
 import { TargetBandCard } from '@/components/home/TargetBandCard';
 import { ReminderInvitation } from '@/components/notifications/ReminderInvitation';
 import { UploadQueueCard } from '@/components/offline/UploadQueueCard';
@@ -50,6 +51,7 @@ function HomeSections({ home }: { home: Home }) {
         <CycleIntroduction targetBand={targetBand} />
         <ScheduledItemsCard dueItemCount={dueItemCount} />
         <OpenTasks tasks={tasks} />
+        <RecentFeedback />
       </>
     );
   }
@@ -63,6 +65,7 @@ function HomeSections({ home }: { home: Home }) {
       />
       {nextAction.kind !== 'scheduled_items' && <ScheduledItemsCard dueItemCount={dueItemCount} />}
       <OpenTasks tasks={tasks} />
+      <RecentFeedback />
       <ReminderInvitation />
     </>
   );
