@@ -1,5 +1,5 @@
 import type { Report } from '@/api';
-import { Notice, SectionHeader } from '@/components/ui';
+import { Notice, SectionHeader, SectionIntroduction } from '@/components/ui';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUser } from '@/contexts/ServicesContext';
 import { joinCaption } from '@/domain/captions';
@@ -52,6 +52,7 @@ export function ReportContent({ report }: { report: Report }) {
       <FeedbackLinks sections={sections} />
 
       <SectionHeader title={t('report.allCriteria')} />
+      <SectionIntroduction text={t('report.criteriaIntroduction')} />
       {sections.map((section) => (
         <CriteriaCard key={section.skill} section={section} />
       ))}
