@@ -27,7 +27,10 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarBadgeStyle: [tw`bg-danger text-onSolid`, { fontFamily: FONTS.strong.family }],
+        tabBarBadgeStyle: [
+          tw`bg-danger text-onSolid`,
+          { end: -9, fontFamily: FONTS.strong.family },
+        ],
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [tw`pt-1`, { height: TAB_BAR_HEIGHT + bottom }],
       }}

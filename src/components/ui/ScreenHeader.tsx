@@ -11,6 +11,8 @@ import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 interface HeaderProps {
   title: string;
   trailing?: ReactNode;
@@ -83,13 +85,14 @@ export function UserHeader({ name, subtitle, subtitleColor = 'muted', trailing }
   );
 }
 
-/** The header of a tab. */
+/** The header of a tab. A long title, such as a greeting with a full name, is smaller. */
 export function TabHeader({ title, subtitle, trailing }: HeaderProps & { subtitle?: string }) {
   const { tw } = useTheme();
+  const variant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <HeaderRow>
       <View style={tw`flex-1`}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant={variant} numberOfLines={2}>
           {title}
         </AppText>
         {subtitle ? (
