@@ -73,7 +73,7 @@ def _build_summary_statement() -> Select[*tuple[Any, ...]]:
     """Look up one attempt per drill, so that the cost does not grow with the history."""
     rated_bands = (
         select(Rating.bands)
-        .where(Rating.attempt_id == Attempt.id, Attempt.score.is_(None))
+        .where(Rating.attempt_id == Attempt.id, Attempt.score.is_(None), Rating.bands != {})
         .order_by(Rating.source != BandSource.MENTOR)
         .limit(1)
         .label("rated_bands")
