@@ -53,7 +53,8 @@ STUDENT_PROFILES = (
 
 def seed_users(school: School) -> dict[str, User]:
     """Create the mentors and students, and return them by username."""
-    mentors = [create_mentor(school, name) for name in ("Emma Walsh", "Daniel Reid")]
+    with time_machine.travel(-_ACCOUNT_AGE):
+        mentors = [create_mentor(school, name) for name in ("Emma Walsh", "Daniel Reid")]
     users = {mentor.username: mentor for mentor in mentors}
     for index, profile in enumerate(STUDENT_PROFILES):
         student = create_student(
@@ -64,10 +65,10 @@ def seed_users(school: School) -> dict[str, User]:
             target_band=profile.target_band,
             test_date=get_school_date(school) + timedelta(weeks=9 + index % 4),
         )
+        if profile.levels:
+            student.created_at -= _ACCOUNT_AGE
         _seed_cycles(student, profile, variant=index)
         users[student.username] = student
-    for user in users.values():
-        user.created_at -= _ACCOUNT_AGE
     return users
 
 
