@@ -25,6 +25,14 @@ const services = createServices({
 // The browser selects Chinese, Japanese or Korean glyphs by the document's language.
 services.preferences.subscribe(({ language }) => {
   document.documentElement.lang = language;
+  // Wraps Korean between words, as AppText's lineBreakStrategyIOS does on a phone.
+  document.documentElement.style.wordBreak = language === 'ko' ? 'keep-all' : 'normal';
+});
+
+// The address outlives a session, so the next user would open the previous user's last screen.
+services.session.store.subscribe((session, previousSession) => {
+  const hasSessionEnded = previousSession.status === 'signedIn' && session.status !== 'signedIn';
+  if (hasSessionEnded) history.replaceState(null, '', '/');
 });
 
 // react-native-web has no openSettings, and a page cannot open the browser's settings.
