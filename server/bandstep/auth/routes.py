@@ -1,9 +1,11 @@
 from http import HTTPStatus
 
 from flask import request
+from sqlalchemy.orm.exc import StaleDataError
 
 from bandstep.api import ApiBlueprint
 from bandstep.auth import service
+from bandstep.auth.errors import SessionExpiredError
 from bandstep.auth.guards import read_session_id, require_user
 from bandstep.auth.schemas import (
     CredentialsSchema,
@@ -49,7 +51,11 @@ def sign_in(
 def refresh_session() -> service.SessionTokens:
     """Issue new tokens. The bearer token is the refresh token."""
     tokens = service.extend_session(service.get_active_session(read_session_id("refresh")))
-    db.session.commit()
+    try:
+        db.session.commit()
+    except StaleDataError as error:
+        # The session was revoked after it was read.
+        raise SessionExpiredError from error
     return tokens
 
 

@@ -2,7 +2,10 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import delete
 
+from bandstep.auth.models import AuthSession
+from bandstep.auth.service import extend_session
 from bandstep.extensions import db
 from tests.support.clients import build_bearer_header, issue_tokens
 
@@ -38,6 +41,17 @@ def test_refresh_gives_a_working_access_token(anonymous_client, tokens):
         access_token = refresh_session(anonymous_client, tokens.refresh_token).json["accessToken"]
 
         assert get_profile(anonymous_client, access_token).status_code == 200
+
+
+def test_revocation_during_a_refresh_gives_401(anonymous_client, tokens, monkeypatch):
+    def revoke_and_extend_session(auth_session):
+        with db.engine.begin() as connection:
+            connection.execute(delete(AuthSession))
+        return extend_session(auth_session)
+
+    monkeypatch.setattr("bandstep.auth.service.extend_session", revoke_and_extend_session)
+
+    assert refresh_session(anonymous_client, tokens.refresh_token).status_code == 401
 
 
 def test_refresh_can_be_repeated(anonymous_client, tokens):
