@@ -193,6 +193,12 @@ class Attempt(Base):
         return self.get_rating(BandSource.MENTOR) or self.ai_rating
 
     @property
+    def band(self) -> float | None:
+        """The mentor's band, else the AI's. A review that is a comment alone has none."""
+        ratings = (self.get_rating(BandSource.MENTOR), self.ai_rating)
+        return next((rating.band for rating in ratings if rating and rating.bands), None)
+
+    @property
     def ai_rating(self) -> Rating | None:
         return self.get_rating(BandSource.AI)
 

@@ -134,7 +134,7 @@ class AttemptSummarySchema(ApiSchema):
     status = EnumField(AttemptStatus, required=True)
     score = fields.Integer(required=True, allow_none=True)
     max_score = fields.Integer(required=True, allow_none=True)
-    band = BandField(required=True, allow_none=True, attribute="rating.band", dump_default=None)
+    band = BandField(required=True, allow_none=True)
     created_at = fields.DateTime(required=True)
 
 

@@ -7,6 +7,7 @@ from bandstep.clock import get_current_time
 from bandstep.extensions import db
 from bandstep.scoring.criteria import BandSource, Criterion
 from dev.factories.attempts import rate_attempt, submit_essay, submit_recording
+from tests.support.feedback import send_review
 
 
 def read_attempt(client, attempt):
@@ -44,6 +45,17 @@ def test_late_ai_rating_does_not_replace_the_mentors(student, student_client):
 
     rating = read_attempt(student_client, attempt)["rating"]
     assert (rating["source"], rating["band"]) == ("mentor", 6.0)
+
+
+def test_comment_only_review_keeps_the_ai_band(student, student_client, mentor_client):
+    attempt = submit_essay(student)
+    rate_attempt(attempt, 6.0, BandSource.AI)
+
+    send_review(mentor_client, attempt, criterionBands=[])
+
+    assert read_attempt(student_client, attempt)["rating"]["source"] == "mentor"
+    assert student_client.get("/attempts").json["items"][0]["band"] == 6.0
+    assert student_client.get(f"/drills/{attempt.drill_id}").json["lastResult"]["band"] == 6.0
 
 
 def test_second_rating_from_one_source_replaces_the_first(student, student_client):
