@@ -10,8 +10,8 @@ from bandstep.ai.client import AiAnnotation, AiError, AiFeedback
 from bandstep.ai.http_client import HttpAiClient, ModelEndpoint
 from bandstep.analysis.audio import decode_audio
 from dev.factories.answers import SAMPLE_RECORDING_PATH
+from dev.processes import LOOPBACK_ADDRESS
 from tests.support.model_replies import BANDS, REQUEST, build_completion
-from tests.support.processes import LOOPBACK_ADDRESS
 
 
 @pytest.fixture

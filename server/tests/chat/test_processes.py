@@ -9,9 +9,9 @@ import socketio
 from flask import current_app
 from redis import Redis
 
+from dev.processes import ApiProcess, RedisProcess, build_server_environment, wait_until
 from tests.support.chat import build_submission, list_texts
 from tests.support.clients import issue_tokens
-from tests.support.processes import ApiProcess, RedisProcess, build_server_environment, wait_until
 
 
 class NetworkSocket:

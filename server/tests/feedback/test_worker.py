@@ -17,9 +17,7 @@ from bandstep.feedback.jobs import recover_feedback_jobs
 from bandstep.feedback.models import FeedbackJob
 from dev.factories.attempts import ESSAY_DRILL_ID, get_current_drill
 from dev.factories.consents import grant_consent, withdraw_consent
-from tests.support.clients import build_bearer_header, create_client, issue_tokens
-from tests.support.model_replies import REQUEST, build_completion
-from tests.support.processes import (
+from dev.processes import (
     LOOPBACK_ADDRESS,
     ApiProcess,
     RedisProcess,
@@ -27,6 +25,8 @@ from tests.support.processes import (
     build_server_environment,
     wait_until,
 )
+from tests.support.clients import build_bearer_header, create_client, issue_tokens
+from tests.support.model_replies import REQUEST, build_completion
 
 CHAT_PATH = "/v1/chat/completions"
 

@@ -5,7 +5,7 @@ from aiosmtpd.controller import Controller
 from flask_mail import Mail
 
 from dev.factories.schools import create_student
-from tests.support.processes import LOOPBACK_ADDRESS, find_free_port
+from dev.processes import LOOPBACK_ADDRESS, find_free_port
 
 
 class RecordingRelay:

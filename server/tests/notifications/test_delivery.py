@@ -7,8 +7,8 @@ from bandstep.notifications.jobs import send_due_mail
 from dev.factories.attempts import rate_attempt, submit_essay
 from dev.factories.cycles import advance_to_cycle
 from dev.factories.schools import create_student
+from dev.processes import LOOPBACK_ADDRESS
 from tests.support.concurrency import run_concurrently
-from tests.support.processes import LOOPBACK_ADDRESS
 
 
 @pytest.fixture(autouse=True)

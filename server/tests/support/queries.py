@@ -20,5 +20,5 @@ def count_queries(action):
 
 def count_read_queries(client, path):
     """Return the statement count of a second GET, after the first has filled the caches."""
-    assert client.get(path).status_code == 200
-    return count_queries(lambda: client.get(path))
+    assert client.get(path, buffered=True).status_code in (200, 204), path
+    return count_queries(lambda: client.get(path, buffered=True))

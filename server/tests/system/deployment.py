@@ -13,8 +13,7 @@ from bandstep.config import read_database_url
 from bandstep.content.loader import load_content
 from bandstep.extensions import db
 from bandstep.scoring.criteria import Criterion
-from tests.support.model_replies import build_completion
-from tests.support.processes import (
+from dev.processes import (
     LOOPBACK_ADDRESS,
     ApiProcess,
     BeatProcess,
@@ -23,6 +22,7 @@ from tests.support.processes import (
     build_server_environment,
     wait_until,
 )
+from tests.support.model_replies import build_completion
 from tests.system.postgres import PostgresProcess, run_postgres
 
 AI_API_KEY = "key-of-the-model-server"

@@ -10,7 +10,7 @@ from tempfile import TemporaryDirectory
 
 import psutil
 
-from tests.support.processes import LOOPBACK_ADDRESS, ManagedProcess, find_free_port, wait_until
+from dev.processes import LOOPBACK_ADDRESS, ManagedProcess, find_free_port, wait_until
 
 ROLE_NAME = "bandstep"
 ROLE_PASSWORD = "password-of-the-database-role"

@@ -8,8 +8,8 @@ import httpx
 import socketio
 
 from dev.factories.answers import SAMPLE_RECORDING_PATH
+from dev.processes import wait_until
 from tests.support.clients import build_bearer_header
-from tests.support.processes import wait_until
 
 REQUEST_TIMEOUT_SECONDS = 30
 ENTRY_TIMEOUT_SECONDS = 180

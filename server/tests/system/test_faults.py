@@ -18,10 +18,10 @@ from dev.factories.attempts import ESSAY_DRILL_ID, KEYED_DRILL_ID, RECORDING_DRI
 from dev.factories.chat import get_channel
 from dev.factories.consents import grant_consent
 from dev.factories.schools import create_mentor, create_school, create_student
+from dev.processes import wait_until
 from tests.support.chat import build_submission
 from tests.support.clients import issue_tokens
 from tests.support.learning import build_drill_body
-from tests.support.processes import wait_until
 from tests.system.retrying_clients import Outbox, UploadQueue
 
 STUDENT_COUNT = 25

@@ -8,13 +8,13 @@ from uuid import uuid4
 import pytest
 
 from dev.factories.answers import SAMPLE_RECORDING_PATH
-from tests.support.clients import build_bearer_header, issue_tokens
-from tests.support.processes import (
+from dev.processes import (
     LOOPBACK_ADDRESS,
     ApiProcess,
     RedisProcess,
     build_server_environment,
 )
+from tests.support.clients import build_bearer_header, issue_tokens
 
 KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE

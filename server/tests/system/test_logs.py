@@ -19,11 +19,11 @@ from dev.factories.schools import (
     create_student,
     get_credentials,
 )
+from dev.processes import wait_until
 from tests.support.chat import build_submission
 from tests.support.clients import build_bearer_header, issue_tokens
 from tests.support.learning import build_drill_body
 from tests.support.model_replies import build_completion
-from tests.support.processes import wait_until
 from tests.system.deployment import AI_API_KEY, COMPLETION_PATH, TRANSCRIPT
 from tests.system.postgres import ROLE_PASSWORD
 from tests.system.retrying_clients import Outbox, UploadQueue

@@ -14,17 +14,11 @@ from dev.factories.rosters import build_roster_csv, import_roster
 from tests.admin.browser import ConsoleBrowser, open_console
 from tests.support.classroom import create_school_course, create_school_lesson
 from tests.support.clients import create_client
-from tests.support.queries import count_queries
+from tests.support.queries import count_read_queries
 
 
 def get_administrator(school):
     return db.session.scalars(select(Administrator).filter_by(school_id=school.id)).one()
-
-
-def count_read_queries(client, path):
-    """The first request fills the per-process caches."""
-    assert client.get(path, buffered=True).status_code in (200, 204), path
-    return count_queries(lambda: client.get(path, buffered=True))
 
 
 def count_queries_by_path(student):
