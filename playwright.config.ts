@@ -46,11 +46,14 @@ export default defineConfig({
         '--use-fake-ui-for-media-stream',
         `--use-file-for-fake-audio-capture=${MICROPHONE_INPUT_PATH}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        // Chromium preloads these popups for each context, which costs two seconds of CPU time.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
       ],
     },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: ['acceptance/*.spec.ts', 'flows/*.spec.ts'] },
+    { name: 'benchmark', testDir: 'e2e/benchmarks' },
     { name: 'light', testDir: 'e2e/screenshots' },
     { name: 'dark', testDir: 'e2e/screenshots', use: { colorScheme: 'dark' } },
     { name: 'es-320', testDir: 'e2e/screenshots', use: { locale: 'es', viewport: SMALL_PHONE } },
