@@ -99,6 +99,8 @@ test('downloads and the upload queue', async ({ app, page }) => {
   await captureScreen(page, 'practice-drills-offline');
   await app.getButton(app.t('offline.queue.count', { count: 2 })).click();
   await captureWhenShown(app, 'offline.queue.explanation', 'upload-queue');
+  await pressButton(app, 'offline.rejected.edit');
+  await captureWhenShown(app, 'drills.submit', 'attempt-editor');
 });
 
 test('empty states', async ({ app, page }) => {

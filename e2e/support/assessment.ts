@@ -9,7 +9,9 @@ export async function beginDiagnostic(app: AppDriver) {
 }
 
 export async function openSection(app: AppDriver, skill: Skill) {
-  await app.getButton(new RegExp(`^${app.t(`common.skills.${skill}`)}`)).click();
+  const namePattern = new RegExp(`^${app.t(`common.skills.${skill}`)}`);
+  // In Korean, the label of the footer's button also starts with the skill name.
+  await app.getButton(namePattern).first().click();
 }
 
 export async function startGroup(app: AppDriver) {

@@ -5,17 +5,21 @@ const MAX_HEIGHT = 2_600;
 
 /**
  * Saves screenshots/<project>/<name>.png, and fails on a serious accessibility violation.
+ * Only the English projects run axe, since a translation has the same roles and colours.
  * isFullLength makes the window as tall as the screen's scrolling content.
  */
 export async function captureScreen(page: Page, name: string, { isFullLength = false } = {}) {
+  const { project } = test.info();
   const viewport = page.viewportSize();
   if (isFullLength) {
     const height = Math.min(viewport.height + (await measureOverflow(page)), MAX_HEIGHT);
     await page.setViewportSize({ ...viewport, height });
   }
-  await saveStableScreenshot(page, `screenshots/${test.info().project.name}/${name}.png`);
-  expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
-  await page.setViewportSize(viewport);
+  await saveStableScreenshot(page, `screenshots/${project.name}/${name}.png`);
+  if (project.use.locale.startsWith('en')) {
+    expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
+  }
+  if (isFullLength) await page.setViewportSize(viewport);
 }
 
 function measureOverflow(page: Page) {
