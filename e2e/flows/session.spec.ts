@@ -17,3 +17,14 @@ for (const { scenario, message } of SESSION_ENDINGS) {
     await expect(app.getText(message)).toBeVisible();
   });
 }
+
+test('the next user after a sign-out starts on their first tab', async ({ app, page }) => {
+  const { student, mentor } = await runScenario('accounts/create_pair');
+  await app.signIn(student, '/menu');
+  await app.getButton('Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await app.submitCredentials(mentor);
+
+  await expect(app.getTab('Mentees')).toHaveAttribute('aria-selected', 'true');
+});
