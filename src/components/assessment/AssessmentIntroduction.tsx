@@ -25,7 +25,7 @@ import { FactRow } from './FactRow';
 const STATE_ICONS = {
   diagnostic: 'flag',
   locked: 'lock-closed',
-  open: 'lock-open',
+  open: 'trending-up',
   due: 'alarm',
 } as const;
 

@@ -29,7 +29,7 @@ export function MicrophoneCheck() {
   const playback = usePlayback(sampleUri);
 
   return (
-    <Card style={tw`gap-2 p-3`}>
+    <Card style={tw`p-3`}>
       <View style={tw`flex-row items-center gap-3`}>
         <PlayButton
           icon={isIdle ? 'mic' : 'stop'}

@@ -18,7 +18,7 @@ export function ConsentCard({ consent, isWithdrawalUnsent }: ConsentCardProps) {
   const isGranting = update.isPending && update.variables;
 
   return (
-    <Card style={tw`gap-1.5 pt-1`}>
+    <Card style={tw`pt-1`}>
       <SwitchRow
         leading={<SkillTile skill={SKILL_BY_CONSENT_KIND[consent.kind]} />}
         title={t(`consents.kinds.${consent.kind}.title`)}
@@ -28,7 +28,7 @@ export function ConsentCard({ consent, isWithdrawalUnsent }: ConsentCardProps) {
           if (!isGranting) update.mutate(isOn);
         }}
       />
-      <AppText variant="caption" color="muted">
+      <AppText variant="caption" color="muted" style={tw`-mt-3`}>
         {t(`consents.kinds.${consent.kind}.description`)}
       </AppText>
       {isWithdrawalUnsent && !update.isPending && (

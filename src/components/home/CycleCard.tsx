@@ -12,7 +12,7 @@ import { formatCycleStage } from './cycle-stage-label';
 const STAGE_BADGES = {
   diagnosing: { tone: 'muted', icon: 'pulse' },
   practising: { tone: 'primary', icon: 'lock-closed' },
-  remeasureOpen: { tone: 'primary', icon: 'lock-open' },
+  remeasureOpen: { tone: 'primary', icon: 'trending-up' },
   remeasureDue: { tone: 'danger', icon: 'alarm' },
   remeasuring: { tone: 'warning', icon: 'time' },
   closed: { tone: 'muted', icon: 'checkmark' },

@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-
-import { Card, ListSkeleton, Skeleton } from '@/components/ui';
+import { BarChartSkeleton, ListSkeleton, Skeleton } from '@/components/ui';
 import { SKILLS } from '@/constants/skills';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -9,15 +7,7 @@ export function ReportSkeleton() {
   return (
     <>
       <Skeleton style={tw`h-33 rounded-3xl`} />
-      <Card style={tw`gap-5`}>
-        <Skeleton style={tw`h-5 w-2/5`} />
-        {SKILLS.map((skill) => (
-          <View key={skill} style={tw`gap-2.5`}>
-            <Skeleton style={tw`h-4 w-1/2`} />
-            <Skeleton style={tw`h-2`} />
-          </View>
-        ))}
-      </Card>
+      <BarChartSkeleton barCount={SKILLS.length} />
       <ListSkeleton rowCount={3} />
     </>
   );

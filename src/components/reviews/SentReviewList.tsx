@@ -5,6 +5,7 @@ import { AppText, Badge, EmptyState, ListRow, PagedList, SkillTile } from '@/com
 import { useI18n } from '@/contexts/I18nContext';
 import { formatBand } from '@/domain/bands';
 import { joinCaption } from '@/domain/captions';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useSentReviews } from '@/hooks/useReviews';
 
@@ -39,17 +40,21 @@ export function SentReviewList() {
 function SentReviewRow({ review: { answer, band, ratedAt } }: { review: SentReview }) {
   const { t, formatDate } = useI18n();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
+  const commentLabel = t('reviews.comment.label');
+  const commentBadge = isNarrow ? undefined : <Badge tone="muted" label={commentLabel} />;
+
   return (
     <ListRow
       leading={<SkillTile skill={answer.skill} />}
       title={answer.student.displayName}
-      subtitle={joinCaption(formatDate(ratedAt, 'short'), answer.title)}
+      subtitle={joinCaption(
+        formatDate(ratedAt, 'short'),
+        answer.title,
+        isNarrow && band === null && commentLabel,
+      )}
       trailing={
-        band === null ? (
-          <Badge tone="muted" label={t('reviews.comment.label')} />
-        ) : (
-          <AppText variant="subheading">{formatBand(band)}</AppText>
-        )
+        band === null ? commentBadge : <AppText variant="subheading">{formatBand(band)}</AppText>
       }
       onPress={() => navigation.navigate('Review', { attemptId: answer.attemptId })}
     />

@@ -12,6 +12,7 @@ import type { ProgressProps } from './ProgressBar';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const SIZES = {
+  compact: { diameter: 52, strokeWidth: 4, variant: 'subheading' },
   small: { diameter: 58, strokeWidth: 5, variant: 'subheading' },
   medium: { diameter: 76, strokeWidth: 7, variant: 'heading' },
   large: { diameter: 92, strokeWidth: 8, variant: 'title' },

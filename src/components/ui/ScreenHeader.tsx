@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
 
-const MAX_LARGE_TITLE_LENGTH = 20;
+const MAX_LARGE_TITLE_LENGTH = { regular: 20, narrow: 12 };
 
 interface HeaderProps {
   title: string;
@@ -88,7 +89,8 @@ export function UserHeader({ name, subtitle, subtitleColor = 'muted', trailing }
 /** The header of a tab. A long title, such as a greeting with a full name, is smaller. */
 export function TabHeader({ title, subtitle, trailing }: HeaderProps & { subtitle?: string }) {
   const { tw } = useTheme();
-  const variant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+  const maxLength = MAX_LARGE_TITLE_LENGTH[useIsNarrowWindow() ? 'narrow' : 'regular'];
+  const variant = title.length > maxLength ? 'heading' : 'title';
   return (
     <HeaderRow>
       <View style={tw`flex-1`}>

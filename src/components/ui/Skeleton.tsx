@@ -9,7 +9,7 @@ import Animated, {
 
 import { useTheme } from '@/contexts/ThemeContext';
 
-import { CardList } from './Card';
+import { Card, CardList } from './Card';
 
 /** A pulsing block. style gives it the size and shape of the content that is loading. */
 export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
@@ -38,5 +38,21 @@ export function ListSkeleton({ rowCount }: { rowCount: number }) {
         </View>
       ))}
     </CardList>
+  );
+}
+
+/** A card with a title above labelled bars. */
+export function BarChartSkeleton({ barCount }: { barCount: number }) {
+  const { tw } = useTheme();
+  return (
+    <Card style={tw`gap-5`}>
+      <Skeleton style={tw`h-5 w-2/5`} />
+      {Array.from({ length: barCount }, (_, index) => (
+        <View key={index} style={tw`gap-2.5`}>
+          <Skeleton style={tw`h-4 w-1/2`} />
+          <Skeleton style={tw`h-2`} />
+        </View>
+      ))}
+    </Card>
   );
 }

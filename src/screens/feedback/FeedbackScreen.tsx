@@ -2,6 +2,8 @@ import { FeedbackActions } from '@/components/feedback/FeedbackActions';
 import { FeedbackContent } from '@/components/feedback/FeedbackContent';
 import {
   Badge,
+  BarChartSkeleton,
+  Card,
   ListSkeleton,
   QueryBoundary,
   Screen,
@@ -31,9 +33,14 @@ export function FeedbackScreen({ route }: StackScreenProps<'Feedback'>) {
   );
   const skeleton = (
     <>
-      <Skeleton style={tw`h-56`} />
+      <BarChartSkeleton barCount={4} />
       <ListSkeleton rowCount={1} />
-      <Skeleton style={tw`h-80`} />
+      <Card>
+        <Skeleton style={tw`h-5 w-2/5`} />
+        <Skeleton style={tw`h-4`} />
+        <Skeleton style={tw`h-4`} />
+        <Skeleton style={tw`h-4 w-3/4`} />
+      </Card>
     </>
   );
 
