@@ -77,3 +77,10 @@ export class AssessmentPhone extends FakePhone {
     await screen.findByRole('timer');
   }
 }
+
+/** Returns a phone on which the timer of group, an assessment's only one, is running. */
+export async function startGroup(group) {
+  const phone = new AssessmentPhone([group]);
+  await phone.startFirstGroup();
+  return phone;
+}

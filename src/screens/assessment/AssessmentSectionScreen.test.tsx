@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectHasUnsentAnswers } from '@/store/assessment-answers.store';
 import { setAppState } from '@test/app-state';
-import { ASSESSMENT_PATH, AssessmentPhone, skipTime } from '@test/assessment-phone';
+import { ASSESSMENT_PATH, AssessmentPhone, skipTime, startGroup } from '@test/assessment-phone';
 import { buildGroupRun } from '@test/factories/assessments';
 import { buildConsents } from '@test/factories/consents';
 import {
@@ -15,13 +15,6 @@ import { createApiError, createNetworkError } from '@test/fake-api';
 import { fakeAudio } from '@test/fake-audio';
 import { advanceTime } from '@test/fake-phone';
 import { pressButton, recordTake, typeEssay } from '@test/interactions';
-import { countRenders } from '@test/render-counts';
-
-async function startGroup(group) {
-  const phone = new AssessmentPhone([group]);
-  await phone.startFirstGroup();
-  return phone;
-}
 
 /** Advances a second at a time, because React applies the updates of one act call together. */
 async function advanceSeconds(seconds: number) {
@@ -296,42 +289,5 @@ describe('answers', () => {
     await phone.openFirstSection();
 
     expect(await screen.findByLabelText('Your answer')).toHaveDisplayValue('I agree.');
-  });
-});
-
-describe('rendering', () => {
-  const advanceOneSecond = () => advanceTime(1_000);
-
-  test('typing in a 2,000-word essay re-renders only the editor', async () => {
-    const text = 'word '.repeat(1_998);
-    await startGroup(buildEssayGroup());
-    await typeEssay(text);
-    await typeEssay(`${text} `);
-
-    const counts = await countRenders(
-      ['a', 'a ', 'a b'].map((ending) => () => typeEssay(text + ending)),
-    );
-
-    expect(counts).toEqual({ EssayEditor: 3 });
-  });
-
-  test('a timer tick re-renders only the timer', async () => {
-    await startGroup(buildGroup());
-    await advanceOneSecond();
-
-    expect(await countRenders([advanceOneSecond, advanceOneSecond, advanceOneSecond])).toEqual({
-      GroupTimer: 3,
-    });
-  });
-
-  test('a playback tick also re-renders only the audio card', async () => {
-    await startGroup(buildListeningGroup());
-    await pressButton('Play');
-    await advanceOneSecond();
-
-    expect(await countRenders([advanceOneSecond, advanceOneSecond, advanceOneSecond])).toEqual({
-      GroupTimer: 3,
-      PlayOnceAudio: 3,
-    });
   });
 });
