@@ -70,6 +70,13 @@ def test_every_error_is_listed_and_nothing_is_imported(console):
     assert "No accounts yet" in console.read_page("/admin/accounts")
 
 
+@pytest.mark.parametrize("username", ["", "ana"])
+def test_missing_or_repeated_username_does_not_hide_an_unknown_mentor(console, username):
+    page = console.upload_roster(f"username,name,mentor\nana,Ana,\n{username},Bo,nobody".encode())
+
+    assert "3 Mentor (C) Unknown mentor “nobody”." in read_text(page)
+
+
 @pytest.mark.parametrize(
     ("row", "expected_message"),
     [

@@ -33,23 +33,26 @@ def parse_roster(file_bytes: bytes, filename: str) -> Roster:
         notes.insert(0, f"Read the dates {order_name}, the only order that fits all of them.")
     problems: list[RosterProblem] = []
     account_by_username: dict[str, RosterAccount] = {}
+    unidentified_accounts: list[RosterAccount] = []
     for row in rows:
         account = _parse_account(row, date_order, problems)
-        if account is None:
+        if not account.username:
+            unidentified_accounts.append(account)
             continue
         first_account = account_by_username.setdefault(account.username, account)
         if first_account is not account:
+            unidentified_accounts.append(account)
             message = (
                 f"Duplicate username: “{account.username}” is also in {first_account.location}."
             )
             problems.append(row.location.build_problem(Column.USERNAME, message))
-    return Roster(list(account_by_username.values()), problems, notes)
+    return Roster(list(account_by_username.values()), unidentified_accounts, problems, notes)
 
 
 def _parse_account(
     row: AccountRow, date_order: DateOrder | None, problems: list[RosterProblem]
-) -> RosterAccount | None:
-    """Return row's account, unless it has no valid username. Its errors are added to problems."""
+) -> RosterAccount:
+    """Return row's account, with an empty username if it is invalid. Errors go to problems."""
     location = row.location
 
     def parse_cell(column: Column, parse: Callable[[str], ValueT]) -> ValueT | None:
@@ -64,7 +67,7 @@ def _parse_account(
         problems.append(
             RosterProblem(location.sheet_name, location.row_number, "All", _SURPLUS_CELLS_MESSAGE)
         )
-    account = RosterAccount(
+    return RosterAccount(
         username=parse_cell(Column.USERNAME, fields.parse_username) or "",
         display_name=parse_cell(Column.NAME, _parse_display_name),
         role=parse_cell(Column.ROLE, fields.parse_role),
@@ -75,7 +78,6 @@ def _parse_account(
         email=parse_cell(Column.EMAIL, fields.parse_email),
         location=location,
     )
-    return account if account.username else None
 
 
 def _read_value(row: AccountRow, column: Column) -> str:

@@ -76,6 +76,8 @@ def plan_import(roster: Roster, school: SchoolState) -> RosterPlan:
         planner.merge_details(account)
     for account in roster.accounts:
         planner.merge_mentor(account)
+    for account in roster.unidentified_accounts:
+        planner.resolve_mentor(account)
     unpaired_count = planner.clear_invalid_pairings()
     accounts = [
         PlannedAccount(
@@ -131,16 +133,20 @@ class _Planner:
         self._index_name(self.states[account.username])
 
     def merge_mentor(self, account: RosterAccount) -> None:
-        if account.mentor is None:
-            return
         state = self.states[account.username]
-        try:
-            if state.role is Role.MENTOR:
-                raise ValueError("A mentor cannot have a mentor. Leave this cell blank.")
-            mentor = self._find_mentor(account.mentor)
+        if account.mentor and state.role is Role.MENTOR:
+            message = "A mentor cannot have a mentor. Leave this cell blank."
+            self.problems.append(account.location.build_problem(Column.MENTOR, message))
+        elif mentor := self.resolve_mentor(account):
             self.states[account.username] = replace(state, mentor_username=mentor.username)
+
+    def resolve_mentor(self, account: RosterAccount) -> AccountState | None:
+        """Return the mentor that account's row names, if any. A wrong name becomes a problem."""
+        try:
+            return self._find_mentor(account.mentor) if account.mentor else None
         except ValueError as error:
             self.problems.append(account.location.build_problem(Column.MENTOR, str(error)))
+            return None
 
     def clear_invalid_pairings(self) -> int:
         students = [

@@ -57,5 +57,7 @@ class Roster:
     """notes say what was skipped or inferred. Only problems stop an import."""
 
     accounts: list[RosterAccount]
+    # Rows whose username is invalid or repeated. Their other cells are still checked.
+    unidentified_accounts: list[RosterAccount]
     problems: list[RosterProblem]
     notes: list[str] = field(compare=False, repr=False)
