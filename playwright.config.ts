@@ -46,8 +46,6 @@ export default defineConfig({
         '--use-fake-ui-for-media-stream',
         `--use-file-for-fake-audio-capture=${MICROPHONE_INPUT_PATH}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-        // Chromium preloads these popups for each context, which costs two seconds of CPU time.
-        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
       ],
     },
   },
