@@ -1,6 +1,7 @@
 """Sessions and their tokens."""
 
 from dataclasses import dataclass
+from threading import BoundedSemaphore
 from uuid import UUID, uuid4
 
 from flask import current_app
@@ -18,6 +19,10 @@ from bandstep.extensions import db
 from bandstep.schools.identifiers import normalize_school_code, normalize_username
 from bandstep.schools.models import Language, School, User
 
+# One sign-in at a time per process. Otherwise a class that signs in together occupies every core
+# and database connection, and delays chat.
+_sign_in_semaphore = BoundedSemaphore(1)
+
 
 @dataclass(frozen=True)
 class SessionTokens:
@@ -28,19 +33,8 @@ class SessionTokens:
 
 def authenticate_user(school_code: str, username: str, password: str) -> User:
     """Return the enabled user with these credentials. It ends the current transaction."""
-    account = db.session.execute(
-        select(User.id, User.password_hash)
-        .join(User.school)
-        .where(
-            School.code == normalize_school_code(school_code),
-            User.username == normalize_username(username),
-        )
-    ).one_or_none()
-    user_id, password_hash = account or (None, None)
-    # The hash is slow, so the connection returns to the pool first.
-    db.session.rollback()
-    if not verify_password(password, password_hash):
-        raise InvalidCredentialsError
+    with _sign_in_semaphore:
+        user_id, password_hash = _verify_credentials(school_code, username, password)
     # The row lock and the hash condition stop a sign-in from outliving a concurrent password reset.
     user = db.session.scalar(
         select(User)
@@ -109,3 +103,21 @@ def get_active_session(session_id: UUID) -> AuthSession:
     if auth_session.user.is_disabled:
         raise AccountDisabledError
     return auth_session
+
+
+def _verify_credentials(school_code: str, username: str, password: str) -> tuple[UUID, str]:
+    """Return the id and password hash of the user with these credentials."""
+    account = db.session.execute(
+        select(User.id, User.password_hash)
+        .join(User.school)
+        .where(
+            School.code == normalize_school_code(school_code),
+            User.username == normalize_username(username),
+        )
+    ).one_or_none()
+    # The hash is slow, so the connection returns to the pool first.
+    db.session.rollback()
+    is_password_valid = verify_password(password, account.password_hash if account else None)
+    if account is None or not is_password_valid:
+        raise InvalidCredentialsError
+    return account.id, account.password_hash

@@ -10,14 +10,12 @@ from flask import current_app
 from flask.ctx import AppContext
 from gevent.pool import Pool
 
-from bandstep.auth.passwords import hash_password
+from bandstep.auth.passwords import HASHING_THREAD_COUNT, hash_password
 
 # Lower case first and digits last need one keyboard switch on a phone. With no vowels a password
 # spells no word, and with no l, 0 or 1 nothing is misread. There are 2^40 passwords.
 _LETTERS, _LETTER_COUNT = "bcdfghjkmnpqrstvwxyz", 8
 _DIGITS, _DIGIT_COUNT = "23456789", 2
-
-_PARALLEL_HASH_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -41,7 +39,7 @@ def generate_passwords(count: int) -> list[ProtectedPassword]:
             return generate_password()
 
     contexts = [current_app.app_context() for _ in range(count)]
-    return list(Pool(_PARALLEL_HASH_COUNT).map(generate_in_context, contexts))
+    return list(Pool(HASHING_THREAD_COUNT).map(generate_in_context, contexts))
 
 
 def decrypt_passwords(encrypted_passwords: list[bytes]) -> list[str]:
