@@ -37,6 +37,15 @@ def fetch_table_page(statement: Select[*tuple[Any, ...]]) -> TablePage:
     return TablePage(rows, offset, total_count)
 
 
+def fetch_search_page(statement: Select[*tuple[Any, ...]]) -> TablePage:
+    """Like fetch_table_page, but the first page evaluates a slow filter once instead of twice."""
+    if "page" in request.args:
+        return fetch_table_page(statement)
+    total_count = func.count().over().label("total_count")
+    rows = db.session.execute(statement.add_columns(total_count).limit(PAGE_SIZE)).all()
+    return TablePage(rows, 0, rows[0].total_count if rows else 0)
+
+
 def slice_table_page(items: Sequence[Any]) -> TablePage:
     """Return the items on the page that the request asks for."""
     offset = _read_offset(len(items))

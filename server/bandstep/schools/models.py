@@ -53,7 +53,8 @@ class User(Base):
     __tablename__ = "users"
     __table_args__ = (
         UniqueConstraint("school_id", "username"),
-        Index(None, "school_id", "search_name", "id"),
+        # With username included, the console's search reads this index alone.
+        Index(None, "school_id", "search_name", "id", postgresql_include=["username"]),
         Index(None, "school_id", "role", "is_disabled"),
     )
 

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from sqlalchemy.orm import aliased
 
 from bandstep.admin.guard import get_school_id
-from bandstep.admin.paging import TablePage, fetch_table_page
+from bandstep.admin.paging import TablePage, fetch_search_page, fetch_table_page
 from bandstep.admin.text import normalize_line
 from bandstep.extensions import db
 from bandstep.schools.identifiers import normalize_search_text, normalize_username
@@ -51,7 +51,8 @@ def fetch_account_page(*conditions: ColumnElement[bool]) -> TablePage:
     """Return a page of the accounts that match the request's filter and conditions."""
     # Paging by id first stops PostgreSQL from running the subqueries of every skipped row.
     id_statement = select_accounts(_read_account_filter(), *conditions).with_only_columns(User.id)
-    page = fetch_table_page(id_statement)
+    fetch_page = fetch_search_page if request.args.get("q") else fetch_table_page
+    page = fetch_page(id_statement)
     rows = db.session.execute(select_accounts(User.id.in_([row.id for row in page.items])))
     return replace(page, items=rows.all())
 
