@@ -3,12 +3,14 @@ import { useEffect, useRef, useState } from 'react';
 import type { ChatChannel } from '@/api';
 import { useUserServices } from '@/contexts/ServicesContext';
 
+import { useIsOnline } from './useIsOnline';
 import { useSocketEvent } from './useSocketEvent';
 
 const SEND_INTERVAL_MS = 3_000;
 const INDICATOR_TIMEOUT_MS = 5_000;
 
-export function useIsPartnerTyping({ id, partner }: ChatChannel): boolean {
+export function useIsPartnerTyping({ id, isReadOnly, partner }: ChatChannel): boolean {
+  const isOnline = useIsOnline();
   const [isTyping, setIsTyping] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -23,7 +25,7 @@ export function useIsPartnerTyping({ id, partner }: ChatChannel): boolean {
   });
   useEffect(() => () => clearTimeout(timer.current), []);
 
-  return isTyping;
+  return isTyping && isOnline && !isReadOnly;
 }
 
 /** sendTyping is for every keystroke, and sends at most one event per interval. */
