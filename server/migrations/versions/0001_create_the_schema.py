@@ -251,6 +251,7 @@ def upgrade() -> None:
         "users",
         ["school_id", "search_name", "id"],
         unique=False,
+        postgresql_include=["username"],
     )
     op.create_table(
         "assessments",
@@ -1209,7 +1210,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("submitted_at IS NULL"),
     )
     op.drop_table("assessments")
-    op.drop_index(op.f("ix_users_school_id_search_name_id"), table_name="users")
+    op.drop_index(
+        op.f("ix_users_school_id_search_name_id"),
+        table_name="users",
+        postgresql_include=["username"],
+    )
     op.drop_index(op.f("ix_users_school_id_role_is_disabled"), table_name="users")
     op.drop_index(op.f("ix_users_mentor_id"), table_name="users")
     op.drop_table("users")
