@@ -69,6 +69,9 @@ test('Writing', async ({ app, page }) => {
   await captureWhenShown(app, 'assessment.group.previousExpired', 'time-ran-out');
   await app.getButton(app.t('common.continue')).click();
   await captureWhenShown(app, 'assessment.correction.title', 'refused-answer');
+  await app.getButton(app.t('assessment.overview.submit')).click();
+  await captureWhenShown(app, 'assessment.correction.discard.confirm', 'discard-answer');
+  await app.getButton(app.t('common.cancel')).click();
   await app.getButton(app.t('assessment.correction.title')).click();
   await captureWhenShown(app, 'player.tabs.answer', 'answer-correction');
 });

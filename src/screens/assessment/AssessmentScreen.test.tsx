@@ -133,6 +133,24 @@ describe('an essay that is too long at the deadline', () => {
     expect(phone.api.getRequests(SUBMIT_ROUTE)).toEqual([]);
   });
 
+  test('makes another submit ask before it deletes the essay', async () => {
+    const phone = await submitLongEssay();
+
+    await pressButton('Submit and see report');
+
+    expect(screen.getByText('Submit without this answer?')).toBeOnTheScreen();
+    expect(phone.api.getRequests(SUBMIT_ROUTE)).toEqual([]);
+  });
+
+  test('can be left out once the student confirms', async () => {
+    const phone = await submitLongEssay();
+    await pressButton('Submit and see report');
+
+    await pressButton('Delete it and submit');
+
+    expect(phone.api.getRequests(SUBMIT_ROUTE)).toHaveLength(1);
+  });
+
   test('is kept whole, and is sent after it has been shortened', async () => {
     const phone = await submitLongEssay();
 
