@@ -1,6 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { type Assessment, getAssessmentQueryKey, getAttemptQueryKey, type ItemGroup } from '@/api';
+import {
+  type Assessment,
+  getAssessmentQueryKey,
+  getAttemptQueryKey,
+  getReportOptions,
+  type ItemGroup,
+} from '@/api';
+import { useI18n } from '@/contexts/I18nContext';
 import { useUserServices } from '@/contexts/ServicesContext';
 import { getContentAudioFile } from '@/domain/audio-files';
 import type { GroupDraft } from '@/domain/group-draft';
@@ -48,9 +55,17 @@ export function useStartGroup(assessmentId: string, group: ItemGroup) {
 
 export function useSubmitAssessment(assessment: Assessment) {
   const { assessments, queryClient } = useUserServices();
+  const { language } = useI18n();
   return useMutation({
     mutationFn: () => assessments.submitAssessment(assessment),
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess(result) {
+      // The report is requested ahead of the refetches, and loads while its screen opens.
+      if (result?.status === 'scored') {
+        const path = { assessment_id: assessment.id };
+        void queryClient.prefetchQuery(getReportOptions({ path, query: { lang: language } }));
+      }
+      void queryClient.invalidateQueries();
+    },
   });
 }
 
