@@ -71,6 +71,11 @@ def student(school, mentor):
 
 
 @pytest.fixture
+def classmate(school, mentor):
+    return create_student(school, "Jiho Park", mentor=mentor)
+
+
+@pytest.fixture
 def anonymous_client(app):
     return IsolatedClient(app)
 

@@ -19,11 +19,6 @@ from tests.support.learning import get_error
 
 
 @pytest.fixture
-def classmate(school, mentor):
-    return create_student(school, "Jiho Park", mentor=mentor)
-
-
-@pytest.fixture
 def unpaired_student(school):
     return create_student(school, "Yui Sato")
 

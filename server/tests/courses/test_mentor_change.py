@@ -7,14 +7,9 @@ from bandstep.extensions import db
 from bandstep.schools.models import User
 from dev.factories.attempts import ESSAY_DRILL_ID, KEYED_DRILL_ID, complete_drill
 from dev.factories.courses import assign_task
-from dev.factories.schools import create_mentor, create_student
+from dev.factories.schools import create_mentor
 from tests.support.classroom import put_task, update_record
 from tests.support.clients import create_client
-
-
-@pytest.fixture
-def classmate(school, mentor):
-    return create_student(school, "Jiho Park", mentor=mentor)
 
 
 @pytest.fixture

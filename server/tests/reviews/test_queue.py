@@ -16,11 +16,6 @@ from dev.factories.schools import create_student
 from tests.support.feedback import list_queued_ids, submit_consented_essay
 
 
-@pytest.fixture
-def classmate(school, mentor):
-    return create_student(school, "Jiho Park", mentor=mentor)
-
-
 def submit_task_essay(student):
     attempt = submit_essay(student)
     queue_review(attempt, ReviewReason.TASK)
